@@ -1,0 +1,42 @@
+import { z } from "zod";
+import { instant } from "../fields";
+import { revisionSchema } from "./revision";
+import { callStateSchema } from "./waiterCall";
+
+/** The unit of consistency: whatever changes a party's night also changes this document. */
+export const bookingSchema = revisionSchema.extend({
+  id: z.string(),
+  venueId: z.string(),
+  eventId: z.string(),
+  tableId: z.string(),
+  tableLabel: z.string(),
+  minSpendCents: z.int(),
+  guestId: z.string(),
+  guestName: z.string(),
+  guestPhone: z.string(),
+  partySize: z.int(),
+  request: z.string(),
+  status: z.enum(["confirmed", "cancelled", "checked_in", "closed"]),
+  entryCode: z.string(),
+  checkedInAt: instant.nullable(),
+  /** Admissions not undone. Offline doors can push this past the party's size. */
+  entryIds: z.array(z.string()).default([]),
+  entriesCount: z.int(),
+  spendCents: z.int().default(0),
+  paidCents: z.int().default(0),
+  lastCall: callStateSchema.nullable().default(null),
+  createdAt: instant,
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** Whether the booking still holds its table. */
+export const isLive = ({ status }: Pick<Booking, "status">) =>
+  status === "confirmed" || status === "checked_in";
+
+/** What a booking's orders, calls and payments carry, for queries and access rules. */
+export const bookingLinks = ({ id, venueId, eventId, guestId }: Booking) => ({
+  bookingId: id,
+  venueId,
+  eventId,
+  guestId,
+});

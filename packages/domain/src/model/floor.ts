@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+export const tableCategorySchema = z.enum(["standard", "vip", "carre"]);
+export type TableCategory = z.infer<typeof tableCategorySchema>;
+
+/** `x` and `y` place the table's centre, in metres from the plan's top left corner. */
+export const tableSchema = z.object({
+  id: z.string(),
+  venueId: z.string(),
+  label: z.string(),
+  seats: z.int(),
+  category: tableCategorySchema,
+  minSpendCents: z.int(),
+  x: z.number(),
+  y: z.number(),
+  /** Never deleted: an offline phone may still refer to it. */
+  archived: z.boolean().default(false),
+});
+export type Table = z.infer<typeof tableSchema>;
+
+export const areaKindSchema = z.enum(["dj", "dance_floor", "bar", "entrance", "other"]);
+export type AreaKind = z.infer<typeof areaKindSchema>;
+
+/** A labelled rectangle on the plan, placed by its centre like a table. */
+export const areaSchema = z.object({
+  id: z.string(),
+  venueId: z.string(),
+  label: z.string(),
+  kind: areaKindSchema,
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+export type Area = z.infer<typeof areaSchema>;

@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { instant } from "../fields";
+
+/** Public, so it says nothing of the guest or the booking. */
+export const tableLockSchema = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  tableId: z.string(),
+});
+
+export const guestLockSchema = z.object({
+  id: z.string(),
+  eventId: z.string(),
+  guestId: z.string(),
+  /** The event's end when it was booked, for counting a guest's upcoming bookings. */
+  endsAt: instant,
+});
+
+export const tableLockId = (eventId: string, tableId: string) => `${eventId}_${tableId}`;
+export const guestLockId = (eventId: string, guestId: string) => `${eventId}_${guestId}`;

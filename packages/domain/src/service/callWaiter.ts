@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { accept, refuse, save } from "../commands/decision";
+import { defineCommand } from "../commands/define";
+import { documentId } from "../fields";
+import { bookingLinks, type Booking } from "../model/booking";
+import { MINUTE } from "../time";
+
+const CALL_COOLDOWN = 2 * MINUTE;
+
+export const openCall = ({ lastCall }: Booking) => (lastCall?.ackAt === null ? lastCall : null);
+
+/** Milliseconds until the guest may call again. The wait starts when a waiter takes the call. */
+export const cooldownLeft = ({ lastCall }: Booking, now: number) =>
+  lastCall?.ackAt ? Math.max(0, lastCall.ackAt + CALL_COOLDOWN - now) : 0;
+
+export const callWaiter = defineCommand({
+  type: "callWaiter",
+  senders: ["guest"],
+  fields: z.object({ bookingId: documentId }),
+
+  rule({ booking }: { booking: Booking | null }, { id }, { now }) {
+    if (!booking) return refuse("not_found");
+    if (booking.status !== "checked_in") return refuse("not_checked_in");
+    if (openCall(booking)) return refuse("call_open");
+    if (cooldownLeft(booking, now) > 0) return refuse("cooling_down");
+
+    const lastCall = { id, createdAt: now, ackAt: null, ackNickname: null };
+    return accept([
+      save("bookings", { ...booking, lastCall }),
+      save("waiterCalls", { ...bookingLinks(booking), ...lastCall, ackBy: null }),
+    ]);
+  },
+});
