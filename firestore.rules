@@ -1,0 +1,119 @@
+rules_version = '2';
+
+// Clients read; the server writes. The only exceptions are a user's own documents.
+// Whatever is not named here, such as password hashes and receipts, is closed to every client.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function account() {
+      return get(/databases/$(database)/documents/profiles/$(request.auth.uid)).data;
+    }
+
+    // A token outlives a dismissal or a password reset by up to an hour. The profile does not.
+    function isCurrent(profile) {
+      return profile.get('active', true)
+        && profile.get('epoch', 0) == request.auth.token.get('epoch', profile.role == 'guest' ? 0 : -1);
+    }
+
+    function worksAt(venueId) {
+      return request.auth != null
+        && venueId is string
+        && request.auth.token.get('venueId', null) == venueId
+        && account().venueId == venueId
+        && isCurrent(account());
+    }
+
+    function worksAs(venueId, roles) {
+      return worksAt(venueId)
+        && account().get('roles', []).concat([account().role]).hasAny(roles.concat(['manager']));
+    }
+
+    function manages(venueId) {
+      return worksAs(venueId, []);
+    }
+
+    // The bar never needs a guest's name or phone.
+    function isGuestOrFrontOfHouse() {
+      return isUser(resource.data.guestId) || worksAs(resource.data.venueId, ['door', 'waiter']);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    match /venues/{venueId} {
+      allow read: if resource.data.active == true || manages(venueId);
+    }
+
+    match /events/{eventId} {
+      allow read: if resource.data.status in ['published', 'cancelled']
+        || manages(resource.data.venueId);
+    }
+
+    match /tables/{tableId} {
+      allow read: if true;
+    }
+
+    match /areas/{areaId} {
+      allow read: if true;
+    }
+
+    match /menuItems/{itemId} {
+      allow read: if true;
+    }
+
+    match /tableLocks/{lockId} {
+      allow read: if true;
+    }
+
+    match /bookings/{bookingId} {
+      allow read: if isGuestOrFrontOfHouse();
+    }
+
+    match /waiterCalls/{callId} {
+      allow read: if isGuestOrFrontOfHouse();
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isGuestOrFrontOfHouse();
+    }
+
+    match /orders/{orderId} {
+      allow read: if isUser(resource.data.guestId) || worksAt(resource.data.venueId);
+    }
+
+    match /shifts/{shiftId} {
+      allow read: if worksAt(resource.data.venueId);
+    }
+
+    match /entries/{entryId} {
+      allow read: if worksAt(resource.data.venueId);
+    }
+
+    match /conflicts/{conflictId} {
+      allow read: if manages(resource.data.venueId)
+        || (isUser(resource.data.senderId) && worksAt(resource.data.venueId));
+    }
+
+    match /profiles/{userId} {
+      function changed() {
+        return request.resource.data.diff(resource.data).affectedKeys();
+      }
+
+      function isValidEdit(profile) {
+        return changed().hasOnly(['displayName', 'phone', 'language'])
+          && (!('displayName' in changed())
+            || (isText(profile.displayName, 80) && profile.displayName.trim() != ''))
+          && (!('phone' in changed()) || profile.phone.matches('^[+]?[0-9 ().-]{4,31}$'))
+          && (!('language' in changed()) || profile.language in ['en', 'fr']);
+      }
+
+      // Readable with an outdated token too: this is how a phone learns that it must sign out.
+      allow read: if isUser(userId) || manages(resource.data.venueId);
+      allow update: if isUser(userId) && isCurrent(resource.data) && isValidEdit(request.resource.data);
+    }
+  }
+}

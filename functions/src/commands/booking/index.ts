@@ -1,0 +1,4 @@
+import { bookTableHandler } from "./bookTable";
+import { cancelBookingHandler } from "./cancelBooking";
+
+export const bookingHandlers = [bookTableHandler, cancelBookingHandler];

@@ -1,0 +1,3 @@
+import { startShiftHandler } from "./startShift";
+
+export const shiftHandlers = [startShiftHandler];
