@@ -1,0 +1,35 @@
+// Redraws the app's icons from its mark: `npx tsx scripts/drawIcons.ts`.
+import { execFileSync } from "node:child_process";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { chromium } from "@playwright/test";
+
+const ASSETS = path.join(import.meta.dirname, "../apps/mobile/assets");
+const GROUND = "#161616";
+
+const ICONS = [
+  { file: "icon.png", size: 1024, markShare: 0.68, ground: GROUND },
+  // Android may mask away all but a central circle, 61% of the width.
+  { file: "adaptive-icon.png", size: 1024, markShare: 0.48 },
+  { file: "splash-icon.png", size: 1024, markShare: 0.6 },
+  { file: "favicon.png", size: 96, markShare: 0.8, ground: GROUND, corners: "22%" },
+];
+
+const mark = await readFile(path.join(ASSETS, "mark.svg"), "utf8");
+const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+const browser = await chromium.launch({ executablePath });
+try {
+  for (const { file, size, markShare, ground = "none", corners = "0" } of ICONS) {
+    const page = await browser.newPage({ viewport: { width: size, height: size } });
+    await page.setContent(`
+      <style>
+        main { position: fixed; inset: 0; display: grid; place-items: center }
+        main { background: ${ground}; border-radius: ${corners} }
+        svg { width: ${size * markShare}px }
+      </style>
+      <main>${mark}</main>`);
+    await page.screenshot({ path: path.join(ASSETS, file), omitBackground: true });
+  }
+} finally {
+  await browser.close();
+}
