@@ -1,4 +1,5 @@
+import { recordReentryHandler } from "./recordReentry";
 import { scanEntryHandler } from "./scanEntry";
 import { undoEntryHandler } from "./undoEntry";
 
-export const doorHandlers = [scanEntryHandler, undoEntryHandler];
+export const doorHandlers = [recordReentryHandler, scanEntryHandler, undoEntryHandler];

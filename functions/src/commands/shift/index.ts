@@ -1,3 +1,4 @@
+import { settleConflictHandler } from "./settleConflict";
 import { startShiftHandler } from "./startShift";
 
-export const shiftHandlers = [startShiftHandler];
+export const shiftHandlers = [settleConflictHandler, startShiftHandler];

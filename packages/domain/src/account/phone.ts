@@ -1,5 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { z } from "zod";
+import { personName } from "./contact";
 
 const LONGEST_TYPED_PHONE = 40;
 
@@ -15,3 +16,6 @@ export const phoneNumber = (region?: string | null) =>
       context.addIssue({ code: "custom", params: { problem: "phone" } });
       return z.NEVER;
     });
+
+export const contactDetails = (region: string | null) =>
+  z.object({ displayName: personName, phone: phoneNumber(region) });

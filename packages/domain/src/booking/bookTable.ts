@@ -2,7 +2,7 @@ import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { isBookable } from "../events/schedule";
-import { amountCents, documentId, orDefault, text } from "../fields";
+import { amountCents, documentId, orDefault } from "../fields";
 import { LIMITS } from "../limits";
 import type { VenueEvent } from "../model/event";
 import type { Table } from "../model/floor";
@@ -10,6 +10,7 @@ import { guestLockId, tableLockId } from "../model/locks";
 import type { Profile } from "../model/profile";
 import { UNREVISED } from "../model/revision";
 import type { Venue } from "../model/venue";
+import { partySchema } from "./party";
 
 interface State {
   venue: Venue | null;
@@ -33,8 +34,8 @@ export const bookTable = defineCommand({
   fields: z.object({
     eventId: documentId,
     tableId: documentId,
-    partySize: z.int().min(1).max(LIMITS.seatsPerTable),
-    request: orDefault(text(LIMITS.requestLength), ""),
+    partySize: partySchema.shape.partySize,
+    request: orDefault(partySchema.shape.request, ""),
     /** The minimum spend that the guest saw. They are never bound to another. */
     minSpendCents: amountCents.nullish(),
     /** Saves the server a read. */
@@ -84,7 +85,7 @@ export const bookTable = defineCommand({
           status: "confirmed",
           entryCode: state.entryCode,
           checkedInAt: null,
-          entryIds: [],
+          admissions: [],
           entriesCount: 0,
           spendCents: 0,
           paidCents: 0,

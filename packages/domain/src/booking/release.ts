@@ -6,5 +6,5 @@ import { guestLockId, tableLockId } from "../model/locks";
 export const release = (booking: Booking, status: "cancelled" | "closed"): Write[] => [
   save("bookings", { ...booking, status }),
   remove("tableLocks", tableLockId(booking.eventId, booking.tableId)),
-  remove("guestLocks", guestLockId(booking.eventId, booking.guestId)),
+  ...(booking.guestId ? [remove("guestLocks", guestLockId(booking.eventId, booking.guestId))] : []),
 ];

@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit/object";
 import { z } from "zod";
 import { normalizeEntryCode } from "../booking/entryCode";
 import { accept, refuse, save } from "../commands/decision";
@@ -5,7 +6,7 @@ import { defineCommand } from "../commands/define";
 import { documentId } from "../fields";
 import type { Booking } from "../model/booking";
 import type { VenueEvent } from "../model/event";
-import { withAdmissions } from "./admissions";
+import { entryFor, withAdmissions } from "./admissions";
 
 /** Room for a code typed with spaces. Anything longer is some other QR code. */
 const LONGEST_TYPED_CODE = 100;
@@ -47,23 +48,14 @@ export const scanEntry = defineCommand({
     const conflict = objectionTo(booking, event);
     if (conflict && !command.happened) return refuse(conflict, partyOf(booking));
 
-    const admitted = withAdmissions(booking, [...booking.entryIds, command.id], command.madeAt);
-    return accept(
-      [
-        save("bookings", admitted),
-        save("entries", {
-          id: command.id,
-          venueId: booking.venueId,
-          eventId: booking.eventId,
-          bookingId: booking.id,
-          staffId: sender.id,
-          nickname: sender.nickname,
-          conflict,
-          createdAt: command.madeAt,
-          undoneAt: null,
-        }),
-      ],
-      { conflict, ...partyOf(admitted) },
-    );
+    const entry = { ...entryFor(booking, command, sender), conflict };
+    const admitted = withAdmissions(booking, [
+      ...booking.admissions,
+      pick(entry, ["id", "nickname", "createdAt"]),
+    ]);
+    return accept([save("bookings", admitted), save("entries", entry)], {
+      conflict,
+      ...partyOf(admitted),
+    });
   },
 });

@@ -5,7 +5,7 @@ import { documentId } from "../fields";
 import type { Booking } from "../model/booking";
 import type { Conflict } from "../model/conflict";
 import type { Entry } from "../model/entry";
-import { withAdmissions } from "./admissions";
+import { hasAdmission, withAdmissions } from "./admissions";
 
 /** A phone holds only the booking. An unknown code that was let in left only a conflict. */
 interface State {
@@ -25,9 +25,9 @@ export const undoEntry = defineCommand({
     if (!booking && !scanConflict) return refuse("not_found");
 
     const writes: Write[] = [];
-    if (booking?.entryIds.includes(entryId)) {
-      const others = booking.entryIds.filter((id) => id !== entryId);
-      writes.push(save("bookings", withAdmissions(booking, others, now)));
+    if (booking && hasAdmission(booking, entryId)) {
+      const others = booking.admissions.filter(({ id }) => id !== entryId);
+      writes.push(save("bookings", withAdmissions(booking, others)));
     }
     if (entry?.undoneAt === null) writes.push(save("entries", { ...entry, undoneAt: madeAt }));
     if (scanConflict?.settledAt === null) {

@@ -11,7 +11,8 @@ export const bookingSchema = revisionSchema.extend({
   tableId: z.string(),
   tableLabel: z.string(),
   minSpendCents: z.int(),
-  guestId: z.string(),
+  /** Null for a caller or a walk-in, whom staff booked in without an account. */
+  guestId: z.string().nullable(),
   guestName: z.string(),
   guestPhone: z.string(),
   partySize: z.int(),
@@ -20,7 +21,9 @@ export const bookingSchema = revisionSchema.extend({
   entryCode: z.string(),
   checkedInAt: instant.nullable(),
   /** Admissions not undone. Offline doors can push this past the party's size. */
-  entryIds: z.array(z.string()).default([]),
+  admissions: z
+    .array(z.object({ id: z.string(), nickname: z.string(), createdAt: instant }))
+    .default([]),
   entriesCount: z.int(),
   spendCents: z.int().default(0),
   paidCents: z.int().default(0),

@@ -7,6 +7,6 @@ export const bookingRecordSchema = z.object({
   bookingId: z.string(),
   venueId: z.string(),
   eventId: z.string(),
-  guestId: z.string(),
+  guestId: z.string().nullable(),
   createdAt: instant,
 });

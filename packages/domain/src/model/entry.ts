@@ -9,6 +9,8 @@ export const entrySchema = z.object({
   bookingId: z.string(),
   staffId: z.string(),
   nickname: z.string(),
+  /** Someone who had stepped out. It uses none of the party's places. */
+  reentry: z.boolean(),
   conflict: z.string().nullable(),
   createdAt: instant,
   undoneAt: instant.nullable(),

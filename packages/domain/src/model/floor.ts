@@ -18,6 +18,12 @@ export const tableSchema = z.object({
 });
 export type Table = z.infer<typeof tableSchema>;
 
+const labelOrder = new Intl.Collator("en", { numeric: true });
+
+/** As people count: T2 comes before T10. */
+export const byLabel = (a: { label: string }, b: { label: string }) =>
+  labelOrder.compare(a.label, b.label);
+
 export const areaKindSchema = z.enum(["dj", "dance_floor", "bar", "entrance", "other"]);
 export type AreaKind = z.infer<typeof areaKindSchema>;
 

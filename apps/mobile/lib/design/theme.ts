@@ -1,0 +1,66 @@
+import type { Venue } from "@banquette/domain/model/venue";
+import { colord, extend } from "colord";
+import a11yPlugin from "colord/plugins/a11y";
+import { colors } from "./tokens";
+
+extend([a11yPlugin]);
+
+export type Brand = Pick<Venue, "primaryColor" | "accentColor">;
+export type Tone = "accent" | "neutral" | "good" | "caution" | "bad" | "info";
+
+const TEXT_CONTRAST = 4.5;
+const TINT = 0.15;
+
+/** The colour's tint as it shows on the lightest surface, where text on it is hardest to read. */
+function tintOnRaised(color: string) {
+  const [top, ground] = [colord(color).toRgb(), colord(colors.raised).toRgb()];
+  const blend = (channel: "r" | "g" | "b") => top[channel] * TINT + ground[channel] * (1 - TINT);
+  return colord({ r: blend("r"), g: blend("g"), b: blend("b") }).toHex();
+}
+
+function lightenUntilReadable(color: string, ground: string) {
+  let shade = colord(color);
+  while (shade.contrast(ground) < TEXT_CONTRAST) shade = colord(shade.lighten(0.02).toHex());
+  return shade.toHex();
+}
+
+/** A short gradient from the colour, and the text that reads all along it. */
+function fillOf(color: string) {
+  const base = colord(color);
+  const text = base.contrast(colors.paper) >= TEXT_CONTRAST ? colors.paper : colors.ink;
+  const lighter = base.lighten(0.1);
+  const end = lighter.contrast(text) >= TEXT_CONTRAST ? lighter : base.darken(0.1);
+  return { gradient: [base.toHex(), end.toHex()] as const, text };
+}
+
+const toneOf = (color: string) => ({
+  solid: color,
+  tint: colord(color).alpha(TINT).toRgbString(),
+  /** Readable on every surface and on the tint. */
+  text: lightenUntilReadable(color, tintOnRaised(color)),
+});
+
+const STATUS_TONES = {
+  neutral: toneOf(colors.secondary),
+  good: toneOf(colors.good),
+  caution: toneOf(colors.caution),
+  bad: toneOf(colors.bad),
+  info: toneOf(colors.info),
+};
+
+/** A venue may pick any two colours, black and yellow included. Text stays readable on all. */
+export function themeOf({ primaryColor, accentColor }: Brand) {
+  const accent = lightenUntilReadable(accentColor, colors.ground);
+  const primary = colord(primaryColor);
+  return {
+    ...STATUS_TONES,
+    accent: toneOf(accent),
+    accentFill: fillOf(accent),
+    primaryFill: fillOf(primaryColor),
+    wash: [primary.alpha(0.2).toRgbString(), primary.alpha(0).toRgbString()] as const,
+  };
+}
+
+export type Theme = ReturnType<typeof themeOf>;
+
+export const HOUSE_BRAND: Brand = { primaryColor: colors.brand, accentColor: colors.brand };

@@ -1,0 +1,35 @@
+export const venues = {
+  venues: {
+    title: "Where to tonight?",
+    choose: "Choose a venue",
+    search: "Search by venue or city",
+    current: "Current",
+    switchFrom: "{{name}}: change venue",
+    none: { title: "No venues yet", text: "Venues appear here as soon as they open for booking." },
+    noMatch: { title: "No venue matches", text: "Check the spelling, or try the name of a city." },
+  },
+  events: {
+    tonight: "Tonight",
+    onNow: "On now",
+    none: {
+      title: "No upcoming events",
+      text: "New nights appear here as soon as they are announced.",
+    },
+    venueGone: {
+      title: "This venue isn’t listed any more",
+      text: "Your bookings are still under Bookings.",
+    },
+    otherVenues: "See other venues",
+    about: "About this night",
+    localTime: "{{city}} time",
+    cancelled: "This event was cancelled.",
+    ended: "This event has ended.",
+    noMaps: "No maps app could open this address.",
+    book: "Book a table",
+    tablesLeft_one: "{{count}} table left",
+    tablesLeft_other: "{{count}} tables left",
+    full: "Fully booked",
+    from: "Minimum from {{amount}}",
+    yourTable: "Table {{label}} is yours",
+  },
+};

@@ -1,0 +1,85 @@
+import type { Decision, Result } from "@banquette/domain/commands/decision";
+import {
+  envelopeSchema,
+  type CommandDefinition,
+  type Envelope,
+  type RuleContext,
+} from "@banquette/domain/commands/define";
+import { hasAdmission } from "@banquette/domain/door/admissions";
+import { recordReentry } from "@banquette/domain/door/recordReentry";
+import { scanEntry } from "@banquette/domain/door/scanEntry";
+import { undoEntry } from "@banquette/domain/door/undoEntry";
+import type { Booking } from "@banquette/domain/model/booking";
+import { acknowledgeCall } from "@banquette/domain/service/acknowledgeCall";
+import { placeOrder } from "@banquette/domain/service/placeOrder";
+import { recordPayment } from "@banquette/domain/service/recordPayment";
+import { setOrderStatus } from "@banquette/domain/service/setOrderStatus";
+import { z } from "zod";
+import type { Night } from "./night";
+
+/** The phone's counterpart of a server handler: it feeds the same rule from the stored night. */
+const onPhone = <Fields extends z.ZodType, State, Answer extends Result>(
+  definition: CommandDefinition<Fields, State, Answer>,
+  read: (night: Night, command: z.output<Fields>) => NoInfer<State>,
+) => ({ ...definition, read });
+
+const bookingWhere = ({ bookings }: Night, matches: (booking: Booking) => boolean) =>
+  bookings.find(matches) ?? null;
+
+const outboxCommands = {
+  scanEntry: onPhone(scanEntry, (night, { code }) => ({
+    event: night.event,
+    booking: bookingWhere(night, ({ entryCode }) => entryCode === code),
+  })),
+  undoEntry: onPhone(undoEntry, (night, { entryId }) => ({
+    booking: bookingWhere(night, (booking) => hasAdmission(booking, entryId)),
+  })),
+  recordReentry: onPhone(recordReentry, (night, { bookingId }) => ({
+    booking: bookingWhere(night, ({ id }) => id === bookingId),
+  })),
+  acknowledgeCall: onPhone(acknowledgeCall, (night, { callId }) => ({
+    booking: bookingWhere(night, ({ lastCall }) => lastCall?.id === callId),
+  })),
+  placeOrder: onPhone(placeOrder, (night, { bookingId }) => ({
+    booking: bookingWhere(night, ({ id }) => id === bookingId),
+    items: night.menuItems,
+    event: night.event,
+  })),
+  setOrderStatus: onPhone(setOrderStatus, (night, { orderId }) => ({
+    order: night.orders.find(({ id }) => id === orderId) ?? null,
+  })),
+  recordPayment: onPhone(recordPayment, (night, { bookingId }) => ({
+    booking: bookingWhere(night, ({ id }) => id === bookingId),
+    orders: night.orders.filter((order) => order.bookingId === bookingId),
+  })),
+};
+
+type Commands = typeof outboxCommands;
+export type OutboxType = keyof Commands;
+export type FieldsOf<Type extends OutboxType> = z.input<Commands[Type]["fields"]>;
+export type ResultOf<Type extends OutboxType> = ReturnType<Commands[Type]["rule"]>["result"];
+
+export type OutboxCommand = {
+  [Type in OutboxType]: Envelope & { type: Type } & z.output<Commands[Type]["fields"]>;
+}[OutboxType];
+
+type PhoneHandler = CommandDefinition<z.ZodType<object>, unknown> & {
+  read(night: Night, command: object): unknown;
+};
+const handlers: Record<OutboxType, PhoneHandler> = outboxCommands;
+
+/** The same checks that the server makes of a command's shape. */
+export const outboxCommandSchema = z.union(
+  Object.values(handlers).map(({ type, fields }) =>
+    envelopeSchema.extend({ type: z.literal(type) }).and(fields),
+  ),
+) as z.ZodType as z.ZodType<OutboxCommand>;
+
+export function decideOnPhone(
+  night: Night,
+  command: OutboxCommand,
+  sender: RuleContext["sender"],
+): Decision {
+  const handler = handlers[command.type];
+  return handler.rule(handler.read(night, command), command, { sender, now: command.madeAt });
+}

@@ -1,0 +1,34 @@
+import { MINUTE } from "@banquette/domain/time";
+import { createConnection } from "@/lib/connection";
+import { createI18n } from "@/lib/i18n";
+import { createLive } from "@/lib/live/live";
+import type { Services } from "@/lib/services";
+import { Shelf } from "@/lib/storage/shelf";
+import { createSessionStore } from "./sessionStore";
+import { createSettingsStore } from "./settingsStore";
+import { createToastStore } from "./toastStore";
+
+/** Builds every long-lived object from the services. There are no module-level instances. */
+export function createApp(services: Services) {
+  const shelf = new Shelf(services.storage);
+  const connection = createConnection(services);
+  const sharedLive = createLive({ ...services, connection, shelf: shelf.section("shared") });
+  const settings = createSettingsStore(shelf);
+  const session = createSessionStore({ ...services, shelf, connection, sharedLive });
+
+  services.clock.after(MINUTE, () => {
+    if (connection.isOnline()) void sharedLive.dropUnusedCopies();
+  });
+
+  return {
+    services,
+    connection,
+    sharedLive,
+    settings,
+    session,
+    toast: createToastStore(services.clock),
+    i18n: createI18n(),
+  };
+}
+
+export type App = ReturnType<typeof createApp>;

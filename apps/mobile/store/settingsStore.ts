@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { Shelf } from "@/lib/storage/shelf";
+
+/** Every field has a default, so that settings saved by an earlier release open whole. */
+const settingsSchema = z.object({
+  selectedVenueId: z.string().nullable().default(null),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** What belongs to the device, whoever is signed in. */
+export function createSettingsStore(shelf: Shelf) {
+  const store = createStore(() => ({ ...settingsSchema.parse({}), restored: false }));
+  const restoring = shelf
+    .read("settings", settingsSchema)
+    .then(({ data }) => store.setState({ ...data, restored: true }));
+
+  return {
+    store,
+    async update(change: Partial<Settings>) {
+      if (!store.getState().restored) await restoring;
+      store.setState(change);
+      await shelf.write("settings", settingsSchema.parse(store.getState()));
+    },
+  };
+}
