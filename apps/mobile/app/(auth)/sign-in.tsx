@@ -1,0 +1,1 @@
+export { GuestSignInScreen as default } from "@/components/signIn/GuestSignInScreen";

@@ -1,0 +1,1 @@
+export { GuestTabs as default } from "@/components/shell/GuestTabs";

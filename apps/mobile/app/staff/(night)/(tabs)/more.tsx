@@ -1,0 +1,1 @@
+export { MyShiftScreen as default } from "@/components/staff/MyShiftScreen";

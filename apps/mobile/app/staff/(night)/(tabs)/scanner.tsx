@@ -1,0 +1,1 @@
+export { ScannerScreen as default } from "@/components/door/ScannerScreen";

@@ -1,0 +1,1 @@
+export { ShiftLayout as default } from "@/components/staff/ShiftLayout";

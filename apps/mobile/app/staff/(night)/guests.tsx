@@ -1,0 +1,1 @@
+export { GuestListScreen as default } from "@/components/door/GuestListScreen";

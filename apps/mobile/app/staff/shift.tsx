@@ -1,0 +1,1 @@
+export { StartShiftScreen as default } from "@/components/staff/StartShiftScreen";

@@ -1,0 +1,119 @@
+import { minSpendFor } from "@banquette/domain/booking/bookTable";
+import type { Table } from "@banquette/domain/model/floor";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useColumn, useEndClearance } from "@/hooks/useColumn";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useSeating } from "@/hooks/useSeating";
+import { useTableBooking } from "@/hooks/useTableBooking";
+import type { EventAtVenue } from "../events/WithEvent";
+import { FloorPlan } from "../floorPlan/FloorPlan";
+import { BackHeader } from "../ui/BackHeader";
+import { Callout } from "../ui/Callout";
+import { EmptyState } from "../ui/EmptyState";
+import { IconButton } from "../ui/IconButton";
+import { Column } from "../ui/Layout";
+import { List } from "../ui/List";
+import { NotLoaded } from "../ui/NotLoaded";
+import { Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { TableRow } from "./TableRow";
+import { TableSheet } from "./TableSheet";
+
+export function FloorPlanScreen({ event, venue }: EventAtVenue) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const time = useVenueTime(venue);
+  const planFrame = [useColumn(), { paddingBottom: useEndClearance() }];
+  const focused = useIsFocused();
+  const { load, ownBooking, isFree } = useSeating(event);
+  const { tables, areas = [] } = load.data ?? {};
+  const booking = useTableBooking(event, tables);
+  const { table: chosen, choose } = booking;
+  const [asList, setAsList] = useState(false);
+
+  const stateOf = (table: Table) =>
+    table.id === ownBooking?.tableId ? "yours" : isFree(table) ? "free" : "booked";
+  const lookOf = (table: Table) => {
+    const state = stateOf(table);
+    return state === "yours" || table === chosen ? "chosen" : state;
+  };
+  const factsOf = (table: Table) =>
+    [
+      t(`plan.category.${table.category}`),
+      t("plan.seats", { count: table.seats }),
+      t("plan.minimumOf", { amount: money.short(minSpendFor(event, table)) }),
+    ].join(" · ");
+  const describe = (table: Table) =>
+    `${t("plan.table", table)}, ${factsOf(table)}, ${t(`plan.${stateOf(table)}`)}`;
+
+  const header = (
+    <>
+      <BackHeader
+        title={t("plan.title")}
+        parent={`/event/${event.id}`}
+        action={
+          <IconButton
+            icon={asList ? "map" : "list"}
+            label={t(asList ? "plan.asPlan" : "plan.asList")}
+            onPress={() => setAsList(!asList)}
+          />
+        }
+      />
+      <Text
+        variant="meta"
+        ink="secondary"
+        centred
+        numberOfLines={1}
+      >{`${event.title} · ${time.day(event.startsAt)}`}</Text>
+      <Callout text={!chosen && booking.request.error} />
+    </>
+  );
+
+  return (
+    <Screen title={t("plan.title")} header={header}>
+      {tables?.length && !asList ? (
+        <Column fill style={planFrame}>
+          <FloorPlan
+            tables={tables}
+            areas={areas}
+            lookOf={lookOf}
+            describe={describe}
+            onPressTable={choose}
+          />
+        </Column>
+      ) : (
+        <List
+          items={tables}
+          renderItem={(table) => (
+            <TableRow
+              table={table}
+              look={lookOf(table)}
+              state={stateOf(table)}
+              facts={factsOf(table)}
+              label={describe(table)}
+              onPress={choose}
+            />
+          )}
+          empty={
+            tables ? (
+              <EmptyState icon="grid" title={t("plan.none.title")} text={t("plan.none.text")} />
+            ) : (
+              <NotLoaded load={load} shape={[480]} />
+            )
+          }
+        />
+      )}
+      {chosen && focused && (
+        <TableSheet
+          table={chosen}
+          minSpendCents={minSpendFor(event, chosen)}
+          state={stateOf(chosen)}
+          ownBooking={ownBooking}
+          booking={booking}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Pass } from "@banquette/domain/booking/pass";
+import { useTranslation } from "react-i18next";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { Fact } from "../ui/Fact";
+import { Column, Row } from "../ui/Layout";
+
+export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const time = useVenueTime(venue);
+  return (
+    <Column gap="lg">
+      {event && venue && (
+        <Row align="flex-start">
+          <Fact label={t("bookings.date")} value={time.day(event.startsAt)} />
+          <Fact label={t("bookings.hours")} value={time.hours(event)} />
+        </Row>
+      )}
+      <Row align="flex-start">
+        <Fact
+          label={t("bookings.table")}
+          value={`${booking.tableLabel} · ${t("bookings.people", { count: booking.partySize })}`}
+        />
+        <Fact label={t("plan.minSpend")} value={money.short(booking.minSpendCents)} />
+      </Row>
+      {booking.request !== "" && (
+        <Row>
+          <Fact label={t("bookings.request")} value={booking.request} />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Booking } from "@banquette/domain/model/booking";
+import type { Table } from "@banquette/domain/model/floor";
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useMoney } from "@/hooks/useFormat";
+import type { useTableBooking } from "@/hooks/useTableBooking";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Card } from "../ui/Card";
+import { Fact } from "../ui/Fact";
+import { Row } from "../ui/Layout";
+import { Sheet } from "../ui/Sheet";
+import { SubmitButton } from "../ui/SubmitButton";
+import { Text } from "../ui/Text";
+import { PartyFields } from "./PartyFields";
+import type { TableState } from "./TableRow";
+
+interface Props {
+  table: Table;
+  minSpendCents: number;
+  state: TableState;
+  ownBooking: Booking | undefined;
+  booking: ReturnType<typeof useTableBooking>;
+}
+
+export function TableSheet({ table, minSpendCents, state, ownBooking, booking }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const money = useMoney();
+  const { request, form, confirm, choose } = booking;
+  // The form stays put if the table goes while it is open, and the server has the last word.
+  const [offered] = useState(state === "free" && !ownBooking);
+  const justTaken = offered && state === "booked" && !request.sending && !request.error;
+
+  const footer =
+    ownBooking && !request.sending ? (
+      <>
+        <Callout tone="info" text={t("plan.alreadyYours", { label: ownBooking.tableLabel })} />
+        <Button
+          label={t("bookings.showPass")}
+          onPress={() => router.replace(`/booking/${ownBooking.id}`)}
+        />
+      </>
+    ) : offered ? (
+      <>
+        <Callout text={justTaken && t("refusal.table_taken")} />
+        <SubmitButton label={t("plan.confirm")} request={request} onPress={confirm} />
+        <Text variant="meta" ink="secondary" centred>
+          {t("plan.terms")}
+        </Text>
+      </>
+    ) : (
+      <Callout tone="info" text={t("plan.takenTonight")} />
+    );
+
+  return (
+    <Sheet title={t("plan.table", table)} onClose={() => choose(null)} footer={footer}>
+      <Card>
+        <Row align="flex-start">
+          <Fact label={t("plan.seatsLabel")} value={table.seats} />
+          <Fact label={t("plan.categoryLabel")} value={t(`plan.category.${table.category}`)} />
+          <Fact label={t("plan.minSpend")} value={money.short(minSpendCents)} ink="accent" />
+        </Row>
+      </Card>
+      {offered && <PartyFields control={form.control} seats={table.seats} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Table, TableCategory } from "@banquette/domain/model/floor";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useTheme } from "@/hooks/useTheme";
+import { colors } from "@/lib/design/tokens";
+import { Text } from "../ui/Text";
+import { seatsPath } from "./geometry";
+
+export type TableLook = "free" | "booked" | "chosen";
+
+const TOPS: Record<TableCategory, string> = {
+  standard: "M-30 0a1 1 0 0 0 60 0a1 1 0 0 0-60 0",
+  vip: "M0-31 27-15.5 27 15.5 0 31-27 15.5-27-15.5Z",
+  carre: "M-21-29H21q8 0 8 8V21q0 8-8 8H-21q-8 0-8-8V-21q0-8 8-8",
+};
+
+interface Props {
+  table: Pick<Table, "label" | "seats" | "category">;
+  look: TableLook;
+  size: number;
+}
+
+export function TableShape({ table, look, size }: Props) {
+  const { accent, accentFill } = useTheme();
+  const { top, edge, text } = {
+    free: { top: accent.solid, edge: accent.solid, text: accentFill.text },
+    booked: { top: colors.outline, edge: colors.muted, text: colors.copy },
+    chosen: { top: colors.text, edge: colors.text, text: colors.ink },
+  }[look];
+  const fontSize = size * Math.min(0.22, 0.75 / table.label.length);
+
+  return (
+    <View aria-hidden style={[styles.shape, { width: size, height: size }]}>
+      <Svg viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
+        <Path d={seatsPath(table)} fill={edge} opacity={0.55} />
+        <Path
+          d={TOPS[table.category]}
+          fill={top}
+          stroke={edge}
+          strokeWidth={2}
+          strokeLinejoin="round"
+          strokeDasharray={look === "booked" ? "5 4" : undefined}
+        />
+      </Svg>
+      {table.label !== "" && (
+        <Text
+          variant="section"
+          color={text}
+          allowFontScaling={false}
+          selectable={false}
+          numberOfLines={1}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {table.label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shape: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+});

@@ -1,0 +1,25 @@
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { Avatar } from "./Avatar";
+
+export function PersonHeading({
+  name = "",
+  title,
+  detail,
+}: {
+  name?: string;
+  title: string;
+  detail?: string | null;
+}) {
+  return (
+    <Row gap="lg">
+      <Avatar name={name} />
+      <Column fill gap="xs">
+        <Text variant="section">{title}</Text>
+        <Text variant="meta" ink="secondary">
+          {detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

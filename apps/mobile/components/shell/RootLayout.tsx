@@ -1,0 +1,34 @@
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useAccount, useApp } from "@/hooks/useApp";
+import { useVenue } from "@/hooks/useVenue";
+import { colors } from "@/lib/design/tokens";
+import { AppFrame } from "../ui/AppFrame";
+import { VenueTheme } from "../ui/VenueTheme";
+import { GuestBackground } from "./GuestBackground";
+import { ToastHost } from "./ToastHost";
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.ground },
+};
+
+export function RootLayout() {
+  const { Overlay } = useApp().services;
+  const account = useAccount();
+  const { data: venue } = useVenue();
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <VenueTheme venue={venue}>
+        <StatusBar style="light" />
+        <AppFrame>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ToastHost />
+          {Overlay && <Overlay />}
+        </AppFrame>
+        {account && !account.staff && <GuestBackground />}
+      </VenueTheme>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { BackHeader } from "../ui/BackHeader";
+import { Column } from "../ui/Layout";
+import { Screen } from "../ui/Screen";
+import { ScrollBody } from "../ui/ScrollBody";
+import { Text } from "../ui/Text";
+
+interface Props {
+  title: string;
+  text: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function SignInFrame({ title, text, footer, children }: Props) {
+  return (
+    <Screen title={title} header={<BackHeader parent="/" />} footer={footer}>
+      <ScrollBody>
+        <Column gap="sm">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text ink="secondary">{text}</Text>
+        </Column>
+        {children}
+      </ScrollBody>
+    </Screen>
+  );
+}

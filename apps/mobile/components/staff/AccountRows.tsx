@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useApp } from "@/hooks/useApp";
+import { useOutbox } from "@/hooks/useOutbox";
+import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ListRow, RowGroup } from "../ui/ListRow";
+
+/** What a staff account can do whether or not it is on a shift. */
+export function AccountRows() {
+  const { t } = useTranslation();
+  const { session } = useApp();
+  const count = useOutbox().unsent.length;
+  const [leaving, setLeaving] = useState(false);
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="log-out"
+        tone="bad"
+        title={t("profile.signOut")}
+        onPress={() => setLeaving(true)}
+      />
+      {leaving && (
+        <ConfirmSheet
+          title={count > 0 ? t("staff.unsentTitle", { count }) : t("profile.signOutTitle")}
+          text={t(count > 0 ? "staff.unsentText" : "staff.signOutText")}
+          confirmLabel={t("profile.signOut")}
+          dismissLabel={t("staff.stay")}
+          onConfirm={session.signOut}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,18 @@
+import { Redirect, Stack } from "expo-router";
+import { useAccount } from "@/hooks/useApp";
+import { DensityContext, STAFF_DENSITY } from "@/hooks/useDensity";
+import { StaffContext } from "@/hooks/useStaff";
+import { InterruptedSheet } from "../sync/InterruptedSheet";
+
+export function StaffLayout() {
+  const account = useAccount();
+  if (!account?.staff) return <Redirect href="/staff-sign-in" />;
+  return (
+    <StaffContext value={account.staff}>
+      <DensityContext value={STAFF_DENSITY}>
+        <Stack screenOptions={{ headerShown: false }} />
+        <InterruptedSheet />
+      </DensityContext>
+    </StaffContext>
+  );
+}

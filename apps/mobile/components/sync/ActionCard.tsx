@@ -1,0 +1,70 @@
+import { linesTotal } from "@banquette/domain/service/ledger";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useVenue } from "@/hooks/useVenue";
+import type { Tone } from "@/lib/design/theme";
+import type { OutboxCommand, OutboxType } from "@/lib/outbox/commands";
+import { Card } from "../ui/Card";
+import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const ICONS: Record<OutboxType, IconName> = {
+  scanEntry: "enter",
+  undoEntry: "arrow-undo",
+  recordReentry: "repeat",
+  acknowledgeCall: "hand-left",
+  placeOrder: "receipt",
+  setOrderStatus: "wine",
+  recordPayment: "card",
+};
+
+interface Props {
+  command: OutboxCommand;
+  tableLabel: string | null;
+  by?: string;
+  tone: Tone;
+  children?: ReactNode;
+}
+
+/** A staff action in plain words: what, where and when. */
+export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const time = useVenueTime(useVenue().data);
+
+  function title() {
+    switch (command.type) {
+      case "placeOrder":
+        return t("sync.action.placeOrder", { amount: money.exact(linesTotal(command.lines)) });
+      case "recordPayment":
+        return t(`sync.action.${command.method}`, { amount: money.exact(command.amountCents) });
+      case "setOrderStatus":
+        return t(`sync.action.${command.to}`);
+      default:
+        return t(`sync.action.${command.type}`);
+    }
+  }
+  const subject = tableLabel
+    ? t("plan.table", { label: tableLabel })
+    : "code" in command && command.code;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={ICONS[command.type]} tone={tone} />
+        <Column fill>
+          <Text variant="row">{title()}</Text>
+          <Text variant="meta" ink="secondary">
+            {[subject, by, `${time.day(command.madeAt)}, ${time.time(command.madeAt)}`]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+        </Column>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useColumn, useEndClearance } from "@/hooks/useColumn";
+import { space } from "@/lib/design/tokens";
+
+interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType"> {
+  items: Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Shown while there are no items: a skeleton, an error or an empty state. */
+  empty: ReactElement;
+  header?: ReactElement | null;
+  /** Makes a grid, with as many columns of at least this width as fit. */
+  minItemWidth?: number;
+}
+
+const HALF_GAP = space.md / 2;
+
+/** A screen's scrolling list. Only the rows in view are drawn, and they are recycled. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  empty,
+  header,
+  minItemWidth,
+  getItemType,
+}: Props<Item>) {
+  const { paddingHorizontal, ...column } = useColumn();
+  const room = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * paddingHorizontal;
+  const columns = minItemWidth
+    ? Math.max(1, Math.floor((room + space.md) / (minItemWidth + space.md)))
+    : 1;
+
+  return (
+    <View style={[styles.list, column]}>
+      <FlashList
+        data={items}
+        numColumns={columns}
+        keyExtractor={idOf}
+        getItemType={getItemType}
+        renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
+        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+        // A row that arrives at the top must show, not push the list's start out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: paddingHorizontal - HALF_GAP,
+          paddingBottom: useEndClearance(),
+        }}
+      />
+    </View>
+  );
+}
+
+const idOf = ({ id }: { id: string }) => id;
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  cell: { flexGrow: 1, paddingHorizontal: HALF_GAP, paddingBottom: space.md },
+});

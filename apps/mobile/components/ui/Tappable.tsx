@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from "react";
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { useNativeDriver, useReducedMotion } from "@/hooks/useMotion";
+import { haptics } from "@/lib/device/haptics";
+import { durations } from "@/lib/design/tokens";
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
+  /** What a screen reader says. Null only when the text inside says it all. */
+  label: string | null;
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: it shrinks when pressed, taps back, and has a role. */
+export function Tappable({ label, onPress, style, role = "button", disabled, ...props }: Props) {
+  const reducedMotion = useReducedMotion();
+  const [press] = useState(() => new Animated.Value(0));
+  const pressTo = (toValue: number) =>
+    Animated.timing(press, { toValue, duration: durations.quick, useNativeDriver }).start();
+  const shrinkTo = (least: number) =>
+    press.interpolate({ inputRange: [0, 1], outputRange: [1, least] });
+
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label ?? undefined}
+      disabled={disabled}
+      onPressIn={() => pressTo(1)}
+      onPressOut={() => pressTo(0)}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={[
+        reducedMotion
+          ? !disabled && { opacity: shrinkTo(0.7) }
+          : { transform: [{ scale: shrinkTo(0.97) }] },
+        disabled && styles.disabled,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,115 @@
+import { isWellFormedEntryCode, normalizeEntryCode } from "@banquette/domain/booking/entryCode";
+import type { Booking } from "@banquette/domain/model/booking";
+import { useRef, useState } from "react";
+import { haptics } from "@/lib/device/haptics";
+import type { OutcomeOf } from "@/lib/outbox/workNight";
+import { useStaff, useWorkingNight } from "./useStaff";
+
+type DoorResult = OutcomeOf<"scanEntry" | "recordReentry">["result"];
+
+export interface Verdict {
+  /** Counts up, so that the same verdict twice still flashes twice. */
+  turn: number;
+  kind:
+    | "valid"
+    | "undecided"
+    | "undone"
+    | "turned_away"
+    | "reentry"
+    | Extract<DoorResult, { ok: false }>["reason"];
+  /** The phone answered by itself. */
+  offline: boolean;
+  /** The commands behind it, which Undo takes back. */
+  ids: string[];
+  party?: { bookingId: string; entriesCount: number; partySize: number };
+}
+
+export function toneOf({ kind }: Pick<Verdict, "kind">) {
+  if (kind === "valid" || kind === "reentry") return "good";
+  return kind === "undecided" || kind === "undone" ? "caution" : "bad";
+}
+
+/** The door's actions, and its latest verdict. */
+export function useDoor() {
+  const { outbox } = useStaff();
+  const { act, store, shift } = useWorkingNight();
+  const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const busy = useRef(false);
+
+  function show(next: Pick<Verdict, "kind"> & Partial<Verdict>) {
+    haptics[toneOf(next)]();
+    setVerdict((last) => ({ offline: false, ids: [], ...next, turn: (last?.turn ?? 0) + 1 }));
+  }
+
+  /** One action at a time, so that a double tap does not admit two people. */
+  async function alone(action: () => Promise<void>) {
+    if (busy.current) return;
+    busy.current = true;
+    await action().finally(() => {
+      busy.current = false;
+    });
+  }
+
+  async function admit(typed: string, people: number) {
+    if (!isWellFormedEntryCode(typed)) return show({ kind: "unknown_code" });
+    const code = normalizeEntryCode(typed);
+    const bookingId = store.getState().bookings.find(({ entryCode }) => entryCode === code)?.id;
+    const scans = await Promise.all(
+      Array.from({ length: people }, () =>
+        act("scanEntry", { eventId: shift.eventId, code, bookingId }),
+      ),
+    );
+
+    const admitted = scans.filter(({ result }) => result.ok);
+    const shown = admitted.length > 0 ? admitted : scans;
+    const last = shown.at(-1);
+    if (!last) return;
+    const { result, sync } = last;
+    show({
+      kind: result.ok ? "valid" : sync === "undecided" ? "undecided" : result.reason,
+      offline: sync !== "done",
+      ids: shown.map(({ id }) => id),
+      party: "partySize" in result ? result : undefined,
+    });
+  }
+
+  async function withdraw({ ids }: Verdict, booking?: Booking) {
+    const place = { eventId: shift.eventId, tableLabel: booking?.tableLabel ?? null };
+    const saved = await Promise.all(ids.map((id) => outbox.withdraw({ id, ...place })));
+    if (saved.includes(false)) show({ kind: "not_saved" });
+    return !saved.includes(false);
+  }
+
+  return {
+    verdict,
+    dismiss: () => setVerdict(null),
+    admit: (code: string, people = 1) => alone(() => admit(code, people)),
+
+    letIn: ({ ids }: Verdict) =>
+      alone(async () => {
+        await Promise.all(ids.map(outbox.confirm));
+        show({ kind: "valid", offline: true, ids });
+      }),
+
+    takeBack: (taken: Verdict, booking?: Booking) =>
+      alone(async () => {
+        if (await withdraw(taken, booking))
+          show({ kind: taken.kind === "valid" ? "undone" : "turned_away", party: taken.party });
+      }),
+
+    /** If the scan counted them as a new arrival, that place is given back. */
+    reenter: (scanned: Verdict, booking: Booking) =>
+      alone(async () => {
+        if (scanned.kind === "valid" && !(await withdraw(scanned, booking))) return;
+        const { id, result, sync } = await act("recordReentry", { bookingId: booking.id });
+        show({
+          kind: result.ok ? "reentry" : result.reason,
+          offline: sync !== "done",
+          ids: [id],
+          party: scanned.party,
+        });
+      }),
+  };
+}
+
+export type Door = ReturnType<typeof useDoor>;
