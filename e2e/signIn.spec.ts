@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { GuestPhone } from "./devices/GuestPhone";
+import { expect, newClub, test } from "./fixtures";
+
+test("a wrong password shows inline, and an emailed code resets it", async ({ device }) => {
+  const club = await newClub();
+  const { email } = await (await club.guest()).createLogin();
+  const password = randomUUID();
+  const phone = await device(GuestPhone);
+  // Auth refuses with a 400, which the browser logs.
+  phone.losesRequests = true;
+  await phone.launchAt(club.venue);
+  await phone.openTab("Profile");
+  await phone.tap("Sign in");
+
+  await phone.enterPassword({ email, password });
+  await expect(phone.text("Those details don’t match an account.")).toBeVisible();
+  await phone.tap("Forgot password?");
+  await expect(phone.field("Email")).toHaveValue(email);
+  await phone.field("New password").fill("short");
+  await phone.tap("Send the code");
+  await expect(phone.page.getByRole("alert")).toHaveText("Use at least 8 characters.");
+  await phone.field("New password").fill(password);
+  await phone.tap("Send the code");
+  await phone.enterCodeSentTo(email);
+
+  await phone.tap("Sign out");
+  await phone.sheet().getByRole("button", { name: "Sign out" }).click();
+  await phone.tap("Sign in");
+  await phone.enterPassword({ email, password });
+  await expect(phone.text("Zoé Exemplé").first()).toBeVisible();
+});
+
+test("a code for a new address opens an account, then asks for a name and a phone", async ({
+  device,
+}) => {
+  const club = await newClub();
+  const email = `${randomUUID()}@guests.example`;
+  const phone = await device(GuestPhone, { locale: "en-FR" });
+  await phone.page.goto(`/event/${club.event.id}/tables`);
+  await phone.table("V1").click();
+  await phone.tap("Confirm booking");
+
+  await phone.tap("Email me a code");
+  await phone.field("Email").fill(email);
+  await phone.tap("Send the code");
+  await phone.enterCodeSentTo(email);
+  await phone.field("Full name").fill("Noé Fictif");
+  await phone.field("Phone").fill("06 39");
+  await phone.tap("Continue");
+  await expect(phone.page.getByRole("alert")).toContainText("Enter a phone number");
+  await phone.inspect("contact-details");
+  await phone.field("Phone").fill("06 39 98 00 03");
+  await phone.tap("Continue");
+
+  await expect(phone.heading("Booking confirmed")).toBeVisible();
+  expect(await club.all("bookings")).toMatchObject([
+    { tableLabel: "V1", guestPhone: "+33 6 39 98 00 03" },
+  ]);
+});
