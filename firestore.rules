@@ -40,6 +40,10 @@ service cloud.firestore {
       return isUser(resource.data.guestId) || worksAs(resource.data.venueId, ['door', 'waiter']);
     }
 
+    function changed() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
     function isText(value, maxLength) {
       return value is string && value.size() <= maxLength;
     }
@@ -98,9 +102,16 @@ service cloud.firestore {
         || (isUser(resource.data.senderId) && worksAt(resource.data.venueId));
     }
 
+    match /notices/{noticeId} {
+      allow read: if isUser(resource.data.guestId);
+      allow update: if isUser(resource.data.guestId)
+        && changed().hasOnly(['readAt'])
+        && request.resource.data.readAt == request.time;
+    }
+
     match /profiles/{userId} {
-      function changed() {
-        return request.resource.data.diff(resource.data).affectedKeys();
+      function isOwner() {
+        return isUser(userId) && isCurrent(account());
       }
 
       function isValidEdit(profile) {
@@ -113,7 +124,34 @@ service cloud.firestore {
 
       // Readable with an outdated token too: this is how a phone learns that it must sign out.
       allow read: if isUser(userId) || manages(resource.data.venueId);
-      allow update: if isUser(userId) && isCurrent(resource.data) && isValidEdit(request.resource.data);
+      allow update: if isOwner() && isValidEdit(request.resource.data);
+
+      match /devices/{deviceId} {
+        function isValidDevice(device) {
+          return device.keys().hasOnly(['token', 'platform', 'updatedAt'])
+            && isText(device.token, 4096)
+            && device.platform in ['ios', 'android', 'web']
+            && device.updatedAt == request.time;
+        }
+
+        allow read, delete: if isOwner();
+        allow create, update: if isOwner() && isValidDevice(request.resource.data);
+      }
+
+      match /usage/{batchId} {
+        // Names of screens and actions only: no spaces or digits, so no free text and no ids.
+        function isValidBatch(batch) {
+          return batch.keys().hasOnly(['events', 'createdAt', 'expiresAt'])
+            && batch.events.size() <= 100
+            && (batch.events.join(',') + ',').matches('^([-A-Za-z:/_+]{1,60},)+$')
+            && batch.events.join(',').size() <= 6100
+            && batch.createdAt == request.time
+            && batch.expiresAt <= request.time + duration.value(100, 'd');
+        }
+
+        allow read, delete: if isOwner();
+        allow create: if isOwner() && isValidBatch(request.resource.data);
+      }
     }
   }
 }

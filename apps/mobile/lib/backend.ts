@@ -38,7 +38,20 @@ export interface QueryObserver<Doc> {
   onError(cause: "denied" | "failed"): void;
 }
 
-export interface Backend {
+/** The only writes that are not commands. Offline, they wait without answering. */
+export interface OwnDocuments {
+  editProfile(userId: string, edit: ProfileEdit): Promise<void>;
+  saveDevice(
+    userId: string,
+    deviceId: string,
+    device: { token: string; platform: string },
+  ): Promise<void>;
+  removeDevice(userId: string, deviceId: string): Promise<void>;
+  recordUsage(userId: string, events: string[], expiresAt: number): Promise<void>;
+  markNoticeRead(noticeId: string): Promise<void>;
+}
+
+export interface Backend extends OwnDocuments {
   call(name: Callable, payload: object): Promise<Reply | CallFailure>;
   listen<Name extends CollectionName>(
     query: LiveQuery<Name>,
@@ -50,5 +63,4 @@ export interface Backend {
   signInWithToken(token: string): Promise<SignedIn>;
   signOut(): Promise<void>;
   onUserChange(listener: (userId: string | null) => void): () => void;
-  editProfile(userId: string, edit: ProfileEdit): Promise<void>;
 }

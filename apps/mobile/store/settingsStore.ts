@@ -5,6 +5,7 @@ import type { Shelf } from "@/lib/storage/shelf";
 /** Every field has a default, so that settings saved by an earlier release open whole. */
 const settingsSchema = z.object({
   selectedVenueId: z.string().nullable().default(null),
+  shareUsage: z.boolean().default(true),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { LIMITS } from "./limits";
 
 type AmountProblem = "empty" | "not_an_amount" | "ambiguous" | "too_large";
@@ -21,6 +22,14 @@ export function parseAmount(typed: string): ParsedAmount {
   const cents = Number(euros.replace(/\D/g, "") + fraction.replace("-", "").padEnd(2, "0"));
   return cents > LIMITS.amountCents ? { ok: false, problem: "too_large" } : { ok: true, cents };
 }
+
+/** A form field that is typed in euros and comes out in cents. */
+export const typedAmount = z.string().transform((typed, context) => {
+  const amount = parseAmount(typed);
+  if (amount.ok) return amount.cents;
+  context.addIssue({ code: "custom", params: { problem: amount.problem } });
+  return z.NEVER;
+});
 
 /** Shares that add up to the cent: the first ones carry the remainder. */
 export function splitEvenly(cents: number, people: number): number[] {

@@ -1,7 +1,8 @@
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
-import { useOutbox } from "@/hooks/useOutbox";
+import { useIsManager, useOutbox } from "@/hooks/useOutbox";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ListRow, RowGroup } from "../ui/ListRow";
 
@@ -9,11 +10,16 @@ import { ListRow, RowGroup } from "../ui/ListRow";
 export function AccountRows() {
   const { t } = useTranslation();
   const { session } = useApp();
+  const router = useRouter();
+  const isManager = useIsManager();
   const count = useOutbox().unsent.length;
   const [leaving, setLeaving] = useState(false);
 
   return (
     <RowGroup>
+      {isManager && (
+        <ListRow icon="settings" title={t("staff.manage")} onPress={() => router.push("/manage")} />
+      )}
       <ListRow
         icon="log-out"
         tone="bad"

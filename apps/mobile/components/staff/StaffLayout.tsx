@@ -1,4 +1,4 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect, Stack, useIsFocused } from "expo-router";
 import { useAccount } from "@/hooks/useApp";
 import { DensityContext, STAFF_DENSITY } from "@/hooks/useDensity";
 import { StaffContext } from "@/hooks/useStaff";
@@ -6,12 +6,13 @@ import { InterruptedSheet } from "../sync/InterruptedSheet";
 
 export function StaffLayout() {
   const account = useAccount();
+  const focused = useIsFocused();
   if (!account?.staff) return <Redirect href="/staff-sign-in" />;
   return (
     <StaffContext value={account.staff}>
       <DensityContext value={STAFF_DENSITY}>
         <Stack screenOptions={{ headerShown: false }} />
-        <InterruptedSheet />
+        {focused && <InterruptedSheet />}
       </DensityContext>
     </StaffContext>
   );

@@ -4,11 +4,12 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from "firebase/auth";
-import { disableNetwork, doc, enableNetwork, updateDoc } from "firebase/firestore";
+import { disableNetwork, enableNetwork } from "firebase/firestore";
 import type { Backend } from "../backend";
 import { call } from "./call";
 import type { FirebaseClient } from "./client";
 import { listen } from "./listen";
+import { ownDocuments } from "./ownDocuments";
 import { finishSignIn } from "./signIn";
 
 export const createBackend = ({ auth, db, functions }: FirebaseClient): Backend => ({
@@ -20,5 +21,5 @@ export const createBackend = ({ auth, db, functions }: FirebaseClient): Backend 
   signInWithToken: (token) => finishSignIn(auth, signInWithCustomToken(auth, token)),
   signOut: () => signOut(auth),
   onUserChange: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
-  editProfile: (userId, edit) => updateDoc(doc(db, "profiles", userId), edit),
+  ...ownDocuments(db),
 });

@@ -2,8 +2,6 @@ import { acknowledgeCallHandler } from "./acknowledgeCall";
 import { callWaiterHandler } from "./callWaiter";
 import { placeOrderHandler } from "./placeOrder";
 import { recordPaymentHandler } from "./recordPayment";
-import { setItemAvailabilityHandler } from "./setItemAvailability";
-import { setItemPriceHandler } from "./setItemPrice";
 import { setOrderStatusHandler } from "./setOrderStatus";
 
 export const serviceHandlers = [
@@ -11,7 +9,5 @@ export const serviceHandlers = [
   callWaiterHandler,
   placeOrderHandler,
   recordPaymentHandler,
-  setItemAvailabilityHandler,
-  setItemPriceHandler,
   setOrderStatusHandler,
 ];

@@ -23,6 +23,12 @@ export const common = {
     },
     failed: { title: "This didn’t load", text: "Something went wrong on our side." },
   },
+  discard: {
+    title: "Discard your changes?",
+    text: "What you entered here hasn’t been saved.",
+    action: "Discard",
+    keep: "Keep editing",
+  },
   length: {
     atLeast: "Use at least {{count}} characters.",
     atMost: "Use at most {{count}} characters.",
@@ -45,6 +51,8 @@ export const commonRefusals = {
   invalid_input: "Something here isn’t valid. Check it and try again.",
   not_allowed: "This account isn’t allowed to do that.",
   not_found: "This no longer exists.",
+  edited_elsewhere:
+    "Someone else has just changed this too. Nothing was saved: open it again to see their version.",
   not_saved: "Not done: this phone couldn’t save it. Free some storage and try again.",
   unreachable: "No answer from the server. Trying again is safe: it won’t count twice.",
   unauthenticated: "We couldn’t confirm your sign-in. Try again, or sign in once more.",

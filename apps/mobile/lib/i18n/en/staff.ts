@@ -2,6 +2,7 @@ export const staff = {
   staff: {
     role: { door: "Door", waiter: "Waiter", bar: "Bar", manager: "Manager" },
     tabs: { recap: "Tables", scanner: "Scanner", bar: "Bar", report: "Report", more: "My shift" },
+    manage: "Manage the venue",
     searchGuests: "Search by name, phone or table",
     noGuests: { title: "Nobody here", text: "No booking for this night matches." },
     signOutText: "Guests’ details leave this phone. You’ll need a connection to sign in again.",

@@ -1,0 +1,1 @@
+export { ManageLayout as default } from "@/components/manage/ManageLayout";

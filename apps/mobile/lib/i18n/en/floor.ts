@@ -1,0 +1,3 @@
+export const floor = {};
+
+export const floorRefusals = {};

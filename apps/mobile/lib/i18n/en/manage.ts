@@ -1,0 +1,5 @@
+export const manage = {};
+
+export const manageRefusals = {};
+
+export const manageProblems = {};

@@ -1,0 +1,5 @@
+export const manageEvents = {};
+
+export const manageEventsRefusals = {};
+
+export const manageEventsProblems = {};

@@ -1,0 +1,5 @@
+export const manageMenu = {};
+
+export const manageMenuRefusals = {};
+
+export const manageMenuProblems = {};

@@ -1,0 +1,5 @@
+export const managePlan = {};
+
+export const managePlanRefusals = {};
+
+export const managePlanProblems = {};

@@ -1,0 +1,3 @@
+export const pass = {};
+
+export const passRefusals = {};

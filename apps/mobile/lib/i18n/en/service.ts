@@ -1,0 +1,3 @@
+export const service = {};
+
+export const serviceRefusals = {};

@@ -1,0 +1,4 @@
+import { setItemAvailabilityHandler } from "./setItemAvailability";
+import { setItemPriceHandler } from "./setItemPrice";
+
+export const menuHandlers = [setItemAvailabilityHandler, setItemPriceHandler];
