@@ -1,0 +1,60 @@
+import type { Pass } from "@banquette/domain/booking/pass";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+import type Svg from "react-native-svg";
+import { useRequest, type Worded } from "@/hooks/useRequest";
+import { radii } from "@/lib/design/tokens";
+import { shareFile } from "@/lib/device/shareFile";
+import { Sheet } from "../ui/Sheet";
+import { SubmitButton } from "../ui/SubmitButton";
+import { Text } from "../ui/Text";
+import { PassPicture, PICTURE_SIZE } from "./PassPicture";
+
+/** A phone draws at its screen's density by itself, and iOS would not scale to a size given. */
+const EXPORT_SIZE = Platform.select({
+  web: { width: PICTURE_SIZE.width * 3, height: PICTURE_SIZE.height * 3 },
+});
+const NOT_SHARED: Worded = { ok: false, reason: "not_shared" };
+
+async function share(picture: Svg): Promise<Worded> {
+  const content = await new Promise<string | undefined>((resolve) =>
+    picture.toDataURL(resolve, EXPORT_SIZE),
+  );
+  if (!content) return NOT_SHARED;
+  const file = { name: "banquette-pass.png", mimeType: "image/png", content };
+  return shareFile({ ...file, encoding: "base64" }).then(
+    () => ({ ok: true }),
+    () => NOT_SHARED,
+  );
+}
+
+/** Shows what will be sent. Android can only save a drawing that has been on screen. */
+export function SharePassSheet({ pass, onClose }: { pass: Pass; onClose: () => void }) {
+  const { t } = useTranslation();
+  const picture = useRef<Svg>(null);
+  const request = useRequest(share);
+
+  const footer = (
+    <SubmitButton
+      icon="share"
+      label={t("pass.share.send")}
+      request={request}
+      onPress={() => picture.current && request.send(picture.current)}
+    />
+  );
+  return (
+    <Sheet title={t("pass.share.title")} onClose={onClose} footer={footer}>
+      <View accessible role="img" aria-label={t("pass.share.picture")} style={styles.picture}>
+        <PassPicture ref={picture} pass={pass} />
+      </View>
+      <Text variant="meta" ink="secondary" centred>
+        {t("pass.share.advice")}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: "center", borderRadius: radii.card, overflow: "hidden" },
+});
