@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { context, type BuildContext } from "esbuild";
 import manifest from "./package.json";
@@ -26,6 +26,10 @@ export async function createBundler(
   };
   await mkdir(outdir, { recursive: true });
   await writeFile(path.join(outdir, "package.json"), JSON.stringify(deployed, null, 2));
+  // Emptied first, since a certificate left from an earlier build would keep Wallet on.
+  const wallet = path.join(outdir, "wallet");
+  await rm(wallet, { recursive: true, force: true });
+  await cp(path.join(import.meta.dirname, "wallet"), wallet, { recursive: true });
 
   return context({
     entryPoints: { index: entry },

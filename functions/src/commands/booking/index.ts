@@ -1,4 +1,5 @@
 import { bookTableHandler } from "./bookTable";
 import { cancelBookingHandler } from "./cancelBooking";
+import { changePartyHandler } from "./changeParty";
 
-export const bookingHandlers = [bookTableHandler, cancelBookingHandler];
+export const bookingHandlers = [bookTableHandler, cancelBookingHandler, changePartyHandler];
