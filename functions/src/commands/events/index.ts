@@ -1,1 +1,15 @@
-export const eventHandlers = [];
+import { copyEventHandler } from "./copyEvent";
+import { createEventHandler } from "./createEvent";
+import { deleteDraftHandler } from "./deleteDraft";
+import { editEventHandler } from "./editEvent";
+import { editEventTablesHandler } from "./editEventTables";
+import { publishEventHandler } from "./publishEvent";
+
+export const eventHandlers = [
+  copyEventHandler,
+  createEventHandler,
+  deleteDraftHandler,
+  editEventHandler,
+  editEventTablesHandler,
+  publishEventHandler,
+];
