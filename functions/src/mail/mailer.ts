@@ -1,4 +1,5 @@
 import { once } from "es-toolkit";
+import { subjectLine } from "./subjectLine";
 
 /** Plain text only, so nothing that a guest or a manager typed can become markup. */
 export interface Mail {
@@ -35,7 +36,11 @@ export function createSmtpMailer(settings: () => { url: string; from: string }):
   return {
     async send({ to, subject, text }) {
       const transport = await connect();
-      await transport.sendMail({ to: { name: "", address: to }, subject, text });
+      await transport.sendMail({
+        to: { name: "", address: to },
+        subject: subjectLine(subject),
+        text,
+      });
     },
   };
 }

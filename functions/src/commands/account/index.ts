@@ -1,1 +1,3 @@
-export const accountHandlers = [];
+import { deleteAccountHandler } from "./deleteAccount";
+
+export const accountHandlers = [deleteAccountHandler];

@@ -1,1 +1,3 @@
-export const cancellationHandlers = [];
+import { cancelEventHandler } from "./cancelEvent";
+
+export const cancellationHandlers = [cancelEventHandler];
