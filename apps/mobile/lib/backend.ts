@@ -20,7 +20,7 @@ export type CallFailure = Refusal<(typeof CALL_FAILURES)[number]>;
 export const isCallFailure = (reply: { ok: boolean; reason?: unknown }): reply is CallFailure =>
   !reply.ok && CALL_FAILURES.some((failure) => failure === reply.reason);
 
-export type Callable = "command" | "signIn";
+export type Callable = "command" | "signIn" | "exportData";
 
 export type SignedIn =
   | { ok: true; identity: Identity }

@@ -4,6 +4,8 @@ import { createI18n } from "@/lib/i18n";
 import { createLive } from "@/lib/live/live";
 import type { Services } from "@/lib/services";
 import { Shelf } from "@/lib/storage/shelf";
+import { recordingCommands } from "@/lib/usage/recordingCommands";
+import { createUsage } from "@/lib/usage/usage";
 import { createSessionStore } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
 import { createToastStore } from "./toastStore";
@@ -11,10 +13,19 @@ import { createToastStore } from "./toastStore";
 /** Builds every long-lived object from the services. There are no module-level instances. */
 export function createApp(services: Services) {
   const shelf = new Shelf(services.storage);
-  const connection = createConnection(services);
+  const usage = createUsage(services);
+  const connection = recordingCommands(createConnection(services), usage);
   const sharedLive = createLive({ ...services, connection, shelf: shelf.section("shared") });
   const settings = createSettingsStore(shelf);
   const session = createSessionStore({ ...services, shelf, connection, sharedLive });
+
+  function followConsent() {
+    const { restored, shareUsage } = settings.store.getState();
+    const { account } = session.store.getState();
+    usage.recordFor(restored && shareUsage && account ? account.identity.userId : null);
+  }
+  settings.store.subscribe(followConsent);
+  session.store.subscribe(followConsent);
 
   services.clock.after(MINUTE, () => {
     if (connection.isOnline()) void sharedLive.dropUnusedCopies();
@@ -26,6 +37,7 @@ export function createApp(services: Services) {
     sharedLive,
     settings,
     session,
+    usage,
     toast: createToastStore(services.clock),
     i18n: createI18n(),
   };

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAccount, useApp } from "@/hooks/useApp";
 import { useProfile } from "@/hooks/useProfile";
 import { useVenue } from "@/hooks/useVenue";
+import { PrivacyRow } from "../privacy/PrivacyRow";
 import { Button } from "../ui/Button";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ListRow, RowGroup } from "../ui/ListRow";
@@ -11,6 +12,7 @@ import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
 import { VenueHeader } from "../venues/VenueHeader";
+import { ContactRow } from "./ContactRow";
 import { PersonHeading } from "./PersonHeading";
 
 export function ProfileScreen() {
@@ -18,7 +20,8 @@ export function ProfileScreen() {
   const router = useRouter();
   const { session } = useApp();
   const account = useAccount();
-  const name = useProfile().data?.displayName ?? "";
+  const { data: profile } = useProfile();
+  const name = profile?.displayName ?? "";
   const { data: venue } = useVenue();
   const [leaving, setLeaving] = useState(false);
 
@@ -31,6 +34,12 @@ export function ProfileScreen() {
           detail={account ? account.identity.email : t("profile.invitation")}
         />
         {!account && <Button label={t("signIn.action")} onPress={() => router.push("/sign-in")} />}
+        <Section label={t("myAccount.title")}>
+          <RowGroup>
+            {profile && <ContactRow profile={profile} />}
+            <PrivacyRow />
+          </RowGroup>
+        </Section>
         <Section label={t("profile.app")}>
           <RowGroup>
             <ListRow

@@ -6,6 +6,7 @@ import { colors } from "@/lib/design/tokens";
 import { AppFrame } from "../ui/AppFrame";
 import { VenueTheme } from "../ui/VenueTheme";
 import { GuestBackground } from "./GuestBackground";
+import { ScreenUsage } from "./ScreenUsage";
 import { ToastHost } from "./ToastHost";
 
 const NAVIGATION_THEME = {
@@ -27,6 +28,7 @@ export function RootLayout() {
           <ToastHost />
           {Overlay && <Overlay />}
         </AppFrame>
+        <ScreenUsage />
         {account && !account.staff && <GuestBackground />}
       </VenueTheme>
     </ThemeProvider>

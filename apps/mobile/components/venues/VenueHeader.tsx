@@ -2,8 +2,10 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useAccount } from "@/hooks/useApp";
 import { useVenue } from "@/hooks/useVenue";
 import { sizes, space } from "@/lib/design/tokens";
+import { NoticeBell } from "../notices/NoticeBell";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
 import { Tappable } from "../ui/Tappable";
@@ -14,6 +16,7 @@ import { VenueLogo } from "./VenueLogo";
 export function VenueHeader({ title, children }: { title: string; children?: ReactNode }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const account = useAccount();
   const { data: venue } = useVenue();
   const name = venue?.name ?? t("venues.choose");
 
@@ -31,6 +34,7 @@ export function VenueHeader({ title, children }: { title: string; children?: Rea
           </Text>
           <Icon name="chevron-down" size={16} ink="secondary" />
         </Tappable>
+        {account && <NoticeBell />}
       </Row>
       <Text role="heading" variant="page">
         {title}
