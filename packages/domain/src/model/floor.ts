@@ -3,7 +3,7 @@ import { z } from "zod";
 export const tableCategorySchema = z.enum(["standard", "vip", "carre"]);
 export type TableCategory = z.infer<typeof tableCategorySchema>;
 
-/** `x` and `y` place the table's centre, in metres from the plan's top left corner. */
+/** `x` and `y` place the table's centre, in metres to the right and down. */
 export const tableSchema = z.object({
   id: z.string(),
   venueId: z.string(),
@@ -39,3 +39,8 @@ export const areaSchema = z.object({
   height: z.number(),
 });
 export type Area = z.infer<typeof areaSchema>;
+
+/** Anything that stands on the plan. */
+export type Piece = Table | Area;
+
+export const isTable = (piece: Piece): piece is Table => "category" in piece;

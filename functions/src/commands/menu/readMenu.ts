@@ -1,0 +1,11 @@
+import { difference } from "es-toolkit";
+import type { Caller } from "../../runner/caller";
+import type { Reader } from "../../store/reader";
+
+/** The caller's whole menu. Any id outside it is read too, for the runner to see whose it is. */
+export async function readMenu(reader: Reader, ids: string[], { venueId = "" }: Caller) {
+  const items = await reader.find("menuItems", [["venueId", "==", venueId]]);
+  const ownIds = items.map(({ id }) => id);
+  await reader.getMany("menuItems", difference(ids, ownIds));
+  return items;
+}
