@@ -1,6 +1,7 @@
 import type { Area, Table } from "@banquette/domain/model/floor";
-import { memo, useCallback, useRef } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePressOrDrag } from "@/hooks/usePressOrDrag";
 import { Tappable } from "../ui/Tappable";
 import { AreaShape } from "./AreaShape";
 import { boxOf, place, roomAround, type Box } from "./geometry";
@@ -19,14 +20,7 @@ interface Props {
 
 export function FloorPlan({ tables, areas, lookOf, describe, onPressTable }: Props) {
   const room = roomAround([...tables, ...areas].map(boxOf));
-  const dragged = useRef(false);
-  const noteDrag = useCallback((isDragged: boolean) => {
-    dragged.current = isDragged;
-  }, []);
-  const press = useCallback(
-    (tableId: string) => !dragged.current && onPressTable(tableId),
-    [onPressTable],
-  );
+  const { press, noteDrag } = usePressOrDrag(onPressTable);
 
   return (
     <PlanViewport room={room} legend={<PlanLegend />} onDragChange={noteDrag}>

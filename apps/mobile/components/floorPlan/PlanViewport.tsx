@@ -1,3 +1,4 @@
+import type { Spot } from "@banquette/domain/setup/plan/fields";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,17 +19,26 @@ import type { Box } from "./geometry";
 const CLOSEST_SCALE = 60;
 const ZOOM_STEP = 1.6;
 
+/** Takes over a drag that starts on something movable. Distances are in metres. */
+export interface Carrier {
+  /** False when there is nothing to carry, and the drag pans the room. */
+  pickUp: (at: Spot, view: { zoomed: boolean }) => boolean;
+  carryTo: (at: Spot) => void;
+  putDown: (completed: boolean) => void;
+}
+
 interface Props {
   room: Box;
   /** Drawn beside the zoom buttons. */
   legend: ReactNode;
-  /** True from the start of a drag until the next touch, so that its release is not taken as a tap. */
-  onDragChange: (dragged: boolean) => void;
+  /** Tells when a drag starts and ends, so that its release is not taken as a tap. */
+  onDragChange: (dragging: boolean) => void;
+  carrier?: Carrier;
   children: (scale: number) => ReactNode;
 }
 
 /** The room's walls, fitted to the screen. It pinches and pans. */
-export function PlanViewport({ room, legend, onDragChange, children }: Props) {
+export function PlanViewport({ room, legend, onDragChange, carrier, children }: Props) {
   const { t } = useTranslation();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const scale = Math.min(frame.width / room.width, frame.height / room.height);
@@ -37,6 +47,8 @@ export function PlanViewport({ room, legend, onDragChange, children }: Props) {
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  const touched = useSharedValue({ x: 0, y: 0 });
+  const carrying = useSharedValue(false);
 
   function withinWalls(offset: number, content: number, visible: number) {
     "worklet";
@@ -44,12 +56,33 @@ export function PlanViewport({ room, legend, onDragChange, children }: Props) {
     return clamp(offset, -slack, slack);
   }
 
+  function inRoom(touch: Spot) {
+    "worklet";
+    const metres = (at: number, offset: number, content: number, visible: number) =>
+      ((at - visible / 2) / zoom.get() - withinWalls(offset, content, visible) + content / 2) /
+      scale;
+    return {
+      x: room.left + metres(touch.x, x.get(), width, frame.width),
+      y: room.top + metres(touch.y, y.get(), height, frame.height),
+    };
+  }
+
   const pan = Gesture.Pan()
-    .onBegin(() => scheduleOnRN(onDragChange, false))
-    .onStart(() => scheduleOnRN(onDragChange, true))
-    .onChange(({ changeX, changeY }) => {
-      x.set(withinWalls(x.get() + changeX / zoom.get(), width, frame.width));
-      y.set(withinWalls(y.get() + changeY / zoom.get(), height, frame.height));
+    .runOnJS(!!carrier)
+    .onBegin((touch) => touched.set(inRoom(touch)))
+    .onStart(({ numberOfPointers }) => {
+      const zoomed = zoom.get() > 1;
+      carrying.set(numberOfPointers === 1 && !!carrier?.pickUp(touched.get(), { zoomed }));
+      scheduleOnRN(onDragChange, true);
+    })
+    .onChange((touch) => {
+      if (carrying.get()) return carrier?.carryTo(inRoom(touch));
+      x.set(withinWalls(x.get() + touch.changeX / zoom.get(), width, frame.width));
+      y.set(withinWalls(y.get() + touch.changeY / zoom.get(), height, frame.height));
+    })
+    .onEnd((_touch, completed) => {
+      carrier?.putDown(completed);
+      scheduleOnRN(onDragChange, false);
     });
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
     zoom.set(clamp(zoom.get() * scaleChange, 1, maxZoom)),

@@ -1,5 +1,113 @@
-export const manageMenu = {};
+const TOO_MANY_ITEMS = "A menu can have 2,000 items at most.";
 
-export const manageMenuRefusals = {};
+export const manageMenu = {
+  menuEditor: {
+    title: "Menu",
+    tabLabel: "Tab",
+    tab: { vip: "VIP menu", central: "Central bar" },
+    search: "Search items and sections",
+    none: {
+      title: "Nothing on this tab yet",
+      text: "Add items one by one, or import a spreadsheet.",
+    },
+    noMatch: { title: "No match", text: "Check the spelling, or look under the other tab." },
+    import: "Import",
+    export: "Export",
+    exportFailed: "The file couldn’t be made. Try again.",
+    reorder: "Reorder",
+    moveUp: "Move {{name}} up",
+    moveDown: "Move {{name}} down",
+    addItem: "Add item",
+    newItem: "New item",
+    editItem: "Edit item",
+    editSection: "Edit section",
+    sectionNamed: "section {{section}}",
+    edit: "Edit {{name}}",
+    name: "Name",
+    price: "Price (€)",
+    section: "Section",
+    sectionExample: "Champagne, Cocktails, Softs",
+    available: "Available",
+    isAvailable: "{{name}} is available",
+    soldOut: "Sold out",
+    removeItem: {
+      action: "Remove item",
+      title: "Remove {{name}}?",
+      text: "It leaves the menu. Orders already taken keep it.",
+    },
+    removeSection: {
+      action: "Remove section",
+      title: "Remove {{section}}?",
+      text_one: "Its item leaves the menu. Orders already taken keep it.",
+      text_other: "Its {{count}} items leave the menu. Orders already taken keep them.",
+    },
+  },
+  menuImport: {
+    title: "Import a menu",
+    intro:
+      "You need Name and Price columns; Section, Tab and Available are optional. Items already on the menu are updated, and nothing is removed.",
+    example: "For example",
+    exampleRows: "Section|Name|Price\nChampagne|Brut, 75 cl|160\nCocktails|Negroni|14.50",
+    chooseFile: "Choose a CSV file",
+    paste: "Or paste rows from a spreadsheet",
+    pasteHint: "Copy the header row with them.",
+    pasted: "Pasted rows",
+    file: "Your file",
+    preview: "Preview",
+    change: "Change",
+    intoTab: "Rows that name no tab go to",
+    otherSection: "Other",
+    ignored: "Columns left out: {{columns}}",
+    outcome: { added: "New", updated: "Updated", unchanged: "Unchanged" },
+    tally: {
+      added: "{{count}} new",
+      updated: "{{count}} updated",
+      unchanged: "{{count}} unchanged",
+    },
+    was: "Was {{before}}",
+    action_one: "Import {{count}} item",
+    action_other: "Import {{count}} items",
+    upToDate: "The menu already matches these rows.",
+    done_one: "{{count}} item imported",
+    done_other: "{{count}} items imported",
+    overtaken:
+      "Someone else has just changed the menu, so nothing was imported. Check the preview again.",
+    blocked_one: "Nothing is imported until this problem is fixed.",
+    blocked_other: "Nothing is imported until these {{count}} problems are fixed.",
+    row: "Row {{row}}",
+    wholeFile: "This can’t be imported",
+    problem: {
+      too_big: "An import can be 1 MB at most.",
+      workbook: "This is a workbook, not a CSV file. Save it as “CSV UTF-8”, or paste its rows.",
+      not_utf8:
+        "This isn’t UTF-8 text, so accents and € signs would be lost. Save it as “CSV UTF-8”, or paste its rows.",
+      unreadable: "This device couldn’t open the file.",
+      no_header: "No header row was found. Put Name and Price above their columns.",
+      no_name_column: "The header row has no column called Name.",
+      no_price_column: "The header row has no column called Price.",
+      repeated_column: "These columns mean the same thing: {{value}}. Keep one of them.",
+      no_rows: "There are no items in it.",
+      too_many_items: TOO_MANY_ITEMS,
+      stray_quote: "A cell starts with a quotation mark but doesn’t end with one.",
+      extra_cells:
+        "It has more cells than the header. Put quotation marks around a name or a price that contains the separator.",
+      name_empty: "The name is missing.",
+      too_long: "A name or a section can have 80 characters at most.",
+      price_empty: "The price is missing. If this row is a heading, put it in a Section column.",
+      price_not_an_amount: "“{{value}}” isn’t a price in euros, like 12.50.",
+      price_ambiguous: "“{{value}}” could be thousands or cents. Write it like 1000 or 1.00.",
+      price_too_large: "“{{value}}” is over €1,000,000.",
+      unknown_tab: "“{{value}}” isn’t a tab. Write VIP or Central bar.",
+      unknown_availability: "Under Available, write Yes or No instead of “{{value}}”.",
+      repeated_item: "“{{value}}” is already on row {{firstRow}}.",
+      which_item: "“{{value}}” is in several sections of the menu. Say which in a Section column.",
+    },
+  },
+};
+
+export const manageMenuRefusals = {
+  item_exists: "This section already has an item of that name.",
+  too_many_items: TOO_MANY_ITEMS,
+};
 
 export const manageMenuProblems = {};

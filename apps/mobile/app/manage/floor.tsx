@@ -1,0 +1,1 @@
+export { PlanEditorScreen as default } from "@/components/manage/floor/PlanEditorScreen";

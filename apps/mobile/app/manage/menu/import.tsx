@@ -1,0 +1,1 @@
+export { MenuImportScreen as default } from "@/components/manage/menu/MenuImportScreen";

@@ -1,0 +1,1 @@
+export { MenuEditorScreen as default } from "@/components/manage/menu/MenuEditorScreen";

@@ -1,0 +1,60 @@
+import type { MenuItem, MenuTab } from "@banquette/domain/model/menuItem";
+import { writeMenuFile } from "@banquette/domain/setup/menu/writeMenuFile";
+import { useLocales } from "expo-localization";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useApp } from "@/hooks/useApp";
+import { useLanguage } from "@/hooks/useFormat";
+import { useSidePanel } from "@/hooks/useSidePanel";
+import { shareFile } from "@/lib/device/shareFile";
+import { Button } from "../../ui/Button";
+import { Column, Row } from "../../ui/Layout";
+
+interface Props {
+  menu: MenuItem[];
+  tab: MenuTab;
+  onReorder: () => void;
+}
+
+export function MenuTools({ menu, tab, onReorder }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { toast } = useApp();
+  const language = useLanguage();
+  const decimalMark = useLocales()[0].decimalSeparator === "," ? "," : ".";
+  const stacked = useSidePanel();
+  const Group = stacked ? Column : Row;
+  const look = { variant: "secondary", compact: !stacked, fill: !stacked } as const;
+
+  const exportMenu = () =>
+    shareFile({
+      name: "menu.csv",
+      mimeType: "text/csv",
+      content: writeMenuFile(menu, language, decimalMark),
+    }).catch(() => toast.show("bad", t("menuEditor.exportFailed")));
+
+  return (
+    <Group gap="sm">
+      <Button
+        {...look}
+        icon="download"
+        label={t("menuEditor.import")}
+        onPress={() => router.push(`/manage/menu/import?tab=${tab}`)}
+      />
+      <Button
+        {...look}
+        icon="share"
+        label={t("menuEditor.export")}
+        disabled={menu.length === 0}
+        onPress={exportMenu}
+      />
+      <Button
+        {...look}
+        icon="swap-vertical"
+        label={t("menuEditor.reorder")}
+        disabled={menu.length < 2}
+        onPress={onReorder}
+      />
+    </Group>
+  );
+}
