@@ -1,6 +1,9 @@
+import { FUNCTIONS_REGION } from "@banquette/domain/backend";
+import { linkedServices } from "@/lib/device/linkedServices";
 import { deviceServices } from "@/lib/device/services";
 import { createBackend } from "@/lib/firebase/backend";
 import { createFirebaseClient } from "@/lib/firebase/client";
+import { passServerOf } from "@/lib/firebase/passServer";
 import { start, startUnconfigured } from "./start";
 
 // Expo inlines a variable only where its name is written out.
@@ -12,9 +15,14 @@ const { EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId, EXPO_PUBLIC_FIREBASE_API_KEY
   settings;
 
 if (projectId && apiKey) {
+  const client = createFirebaseClient({ projectId, apiKey });
+  const functionsUrl = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
   start({
     ...deviceServices(),
-    backend: createBackend(createFirebaseClient({ projectId, apiKey })),
+    ...linkedServices(passServerOf(client, functionsUrl)),
+    backend: createBackend(client),
+    // There is no push vendor: reminders are local, and notices come in the app and by email.
+    push: { register: () => Promise.resolve(null), onReceive: () => () => {} },
     media: { urlFor: (url) => url },
   });
 } else {

@@ -7,9 +7,10 @@ import { Tappable } from "@/components/ui/Tappable";
 import { colors, radii } from "@/lib/design/tokens";
 import { Inbox } from "./Inbox";
 import { TestLogins } from "./TestLogins";
+import { TestPush } from "./TestPush";
 import { useDevicePreset } from "./useDevicePreset";
 
-const PAGES = { Logins: TestLogins, Mail: Inbox };
+const PAGES = { Logins: TestLogins, Mail: Inbox, Push: TestPush };
 type PageName = keyof typeof PAGES;
 const OPTIONS = (Object.keys(PAGES) as PageName[]).map((value) => ({ value, label: value }));
 

@@ -1,7 +1,9 @@
 import type { signInRequestSchema, SignInResult } from "@banquette/domain/account/signIn";
+import { SECOND } from "@banquette/domain/time";
 import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { identitySchema, type CallFailure, type Identity, type SignedIn } from "@/lib/backend";
+import { orAfter } from "@/lib/waiting";
 import { openAccount, privateShelf, type Account, type AccountDependencies } from "./account";
 
 interface SessionState {
@@ -11,14 +13,18 @@ interface SessionState {
   revoked: "deactivated" | "password_reset" | null;
 }
 
+/** Offline, a last write would never be answered. */
+const LAST_TASKS_DEADLINE = 2 * SECOND;
+
 /** Who is signed in. It is restored from storage, because Auth can take a minute on weak signal. */
 export function createSessionStore(dependencies: AccountDependencies) {
-  const { backend, connection, shelf } = dependencies;
+  const { backend, clock, connection, shelf } = dependencies;
   const store = createStore<SessionState>(() => ({
     restored: false,
     account: null,
     revoked: null,
   }));
+  const lastTasks = new Set<() => Promise<void>>();
   let signingOut = Promise.resolve();
 
   async function open(identity: Identity) {
@@ -37,12 +43,14 @@ export function createSessionStore(dependencies: AccountDependencies) {
   }
 
   async function close(account: Account, revoked: SessionState["revoked"]) {
+    const tidied = Promise.allSettled([...lastTasks].map((task) => task()));
     account.stopListening();
     await shelf.remove("identity");
     await privateShelf(shelf).clear();
     // They will never sign in again, so this is the last chance to hand in what they took.
     if (revoked === "deactivated") await account.staff?.outbox.flush();
     account.staff?.outbox.close();
+    await orAfter(clock, LAST_TASKS_DEADLINE, tidied, []);
     await backend.signOut();
   }
 
@@ -80,6 +88,12 @@ export function createSessionStore(dependencies: AccountDependencies) {
   return {
     store,
     signOut: () => signOut(),
+
+    /** Runs a task at sign-out, while the server still knows who is asking. */
+    beforeSignOut(task: () => Promise<void>) {
+      lastTasks.add(task);
+      return () => void lastTasks.delete(task);
+    },
 
     signInWithPassword: (email: string, password: string) =>
       signIn(() => backend.signInWithPassword(email, password)),

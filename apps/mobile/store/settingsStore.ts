@@ -6,6 +6,13 @@ import type { Shelf } from "@/lib/storage/shelf";
 const settingsSchema = z.object({
   selectedVenueId: z.string().nullable().default(null),
   shareUsage: z.boolean().default(true),
+  pushToken: z.string().nullable().default(null),
+  /** Names this device among its owner's, once it has had a push token. */
+  deviceId: z.string().nullable().default(null),
+  /** When each reminder is set for, by booking. */
+  reminderScheduled: z.record(z.string(), z.number()).default({}),
+  remindersAsked: z.boolean().default(false),
+  reminderHintDue: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

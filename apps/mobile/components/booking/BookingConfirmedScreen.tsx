@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGlide } from "@/hooks/useMotion";
 import { useTheme } from "@/hooks/useTheme";
 import { radii, space } from "@/lib/design/tokens";
+import { ReminderHint } from "../pass/ReminderHint";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Fill } from "../ui/Fill";
@@ -66,6 +67,7 @@ export function BookingConfirmedScreen({ pass }: { pass: Pass }) {
             </Column>
             <PassFacts pass={pass} />
           </Card>
+          <ReminderHint />
         </Column>
       </ScrollBody>
     </Screen>

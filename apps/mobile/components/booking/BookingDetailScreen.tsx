@@ -1,7 +1,14 @@
-import type { Pass } from "@banquette/domain/booking/pass";
+import { isUpcoming, type Pass } from "@banquette/domain/booking/pass";
 import { isLive } from "@banquette/domain/model/booking";
 import { useTranslation } from "react-i18next";
+import { useApp } from "@/hooks/useApp";
+import { useNow } from "@/hooks/useNow";
 import { AddressRow } from "../events/AddressRow";
+import { AddToWalletButton } from "../pass/AddToWalletButton";
+import { EnlargeableQr } from "../pass/EnlargeableQr";
+import { PassActions } from "../pass/PassActions";
+import { ReminderHint } from "../pass/ReminderHint";
+import { TableServiceLink } from "../service/TableServiceLink";
 import { BackHeader } from "../ui/BackHeader";
 import { RowGroup } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
@@ -9,12 +16,13 @@ import { ScrollBody } from "../ui/ScrollBody";
 import { Text } from "../ui/Text";
 import { CancelBooking } from "./CancelBooking";
 import { EntryCodeText } from "./EntryCodeText";
-import { EntryQr } from "./EntryQr";
 import { Ticket } from "./Ticket";
 
 export function BookingDetailScreen({ pass }: { pass: Pass }) {
   const { t } = useTranslation();
   const { booking, event, venue } = pass;
+  const { wallet } = useApp().services;
+  const upcoming = isUpcoming(pass, useNow());
 
   return (
     <Screen
@@ -22,10 +30,12 @@ export function BookingDetailScreen({ pass }: { pass: Pass }) {
       header={<BackHeader title={t("bookings.pass")} parent="/bookings" />}
     >
       <ScrollBody>
-        <Ticket pass={pass}>
+        <TableServiceLink booking={booking} />
+        <ReminderHint />
+        <Ticket pass={pass} actions={upcoming && <PassActions pass={pass} />}>
           {isLive(booking) ? (
             <>
-              <EntryQr code={booking.entryCode} size={232} />
+              <EnlargeableQr booking={booking} />
               <EntryCodeText code={booking.entryCode} />
             </>
           ) : (
@@ -34,6 +44,7 @@ export function BookingDetailScreen({ pass }: { pass: Pass }) {
             </Text>
           )}
         </Ticket>
+        {upcoming && wallet && <AddToWalletButton wallet={wallet} bookingId={booking.id} />}
         {event && venue && (
           <RowGroup>
             <AddressRow event={event} venue={venue} />

@@ -8,6 +8,7 @@ export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
   const { t } = useTranslation();
   const money = useMoney();
   const time = useVenueTime(venue);
+  const { entriesCount: arrived, partySize } = booking;
   return (
     <Column gap="lg">
       {event && venue && (
@@ -19,10 +20,19 @@ export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
       <Row align="flex-start">
         <Fact
           label={t("bookings.table")}
-          value={`${booking.tableLabel} · ${t("bookings.people", { count: booking.partySize })}`}
+          value={`${booking.tableLabel} · ${t("bookings.people", { count: partySize })}`}
         />
         <Fact label={t("plan.minSpend")} value={money.short(booking.minSpendCents)} />
       </Row>
+      {arrived > 0 && (
+        <Row>
+          <Fact
+            label={t("pass.party.title")}
+            value={t("pass.arrived", { arrived, partySize })}
+            ink="good"
+          />
+        </Row>
+      )}
       {booking.request !== "" && (
         <Row>
           <Fact label={t("bookings.request")} value={booking.request} />

@@ -72,7 +72,7 @@ const NOTCH = 28;
 const styles = StyleSheet.create({
   ticket: { borderRadius: radii.picture, backgroundColor: colors.raised, overflow: "hidden" },
   part: { paddingHorizontal: space.xl, paddingVertical: space.gutter },
-  stub: { paddingTop: space.xl, paddingHorizontal: space.lg },
+  stub: { paddingTop: space.md, paddingHorizontal: space.lg },
   tear: { marginHorizontal: -NOTCH / 2 },
   notch: { width: NOTCH, height: NOTCH, borderRadius: radii.pill, backgroundColor: colors.ground },
   facts: { paddingTop: space.sm },

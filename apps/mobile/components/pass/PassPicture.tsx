@@ -7,7 +7,7 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 import { colors } from "@/lib/design/tokens";
 
-export const PICTURE_SIZE = { width: 280, height: 400 };
+export const PICTURE_SIZE = { width: 280, height: 412 };
 const BAND_HEIGHT = 96;
 const QR = { size: 200, top: 128 };
 
@@ -37,8 +37,8 @@ export function PassPicture({ pass, ref }: { pass: Pass; ref: Ref<Svg> }) {
       <G transform={`translate(${(PICTURE_SIZE.width - QR.size) / 2} ${QR.top})`}>
         <QRCode value={booking.entryCode} size={QR.size} />
       </G>
-      <Line y={371} size={14} fill={colors.ink} bold text={`${table} · ${people}`} />
-      <Line y={388} size={11} fill={colors.ink} text={booking.entryCode} />
+      <Line y={372} size={14} fill={colors.ink} bold text={`${table} · ${people}`} />
+      <Line y={390} size={11} fill={colors.ink} text={booking.entryCode} />
     </Svg>
   );
 }

@@ -3,7 +3,6 @@ export const pass = {
     enlarge: "Show the code full screen",
     enlargeHint: "Swipe up for full screen",
     fullScreen: "Entry code",
-    showAtDoor: "Show this at the door, once for each person.",
     tonight: "Tonight’s pass",
     arrived: "{{arrived}} of {{partySize}} arrived",
     share: {
