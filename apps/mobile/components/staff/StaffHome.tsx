@@ -1,5 +1,10 @@
+import { mayActAs } from "@banquette/domain/model/profile";
 import { Redirect } from "expo-router";
+import { allOf } from "@/hooks/useLive";
+import { useProfile } from "@/hooks/useProfile";
 import { useCurrentNight } from "@/hooks/useStaff";
+import { useVenue } from "@/hooks/useVenue";
+import { LoadingScreen } from "../shell/LoadingScreen";
 
 const FIRST_SCREEN = {
   door: "/staff/scanner",
@@ -10,5 +15,13 @@ const FIRST_SCREEN = {
 
 export function StaffHome() {
   const night = useCurrentNight();
-  return <Redirect href={night ? FIRST_SCREEN[night.shift.role] : "/staff/shift"} />;
+  const load = allOf({ venue: useVenue(), profile: useProfile() });
+  if (night) return <Redirect href={FIRST_SCREEN[night.shift.role]} />;
+  if (!load.data && load.status === "connecting") {
+    return <LoadingScreen parent="/staff/shift" load={load} shape={[74, 80, 56]} />;
+  }
+
+  const { venue, profile } = load.data ?? {};
+  const isSettingUp = profile && mayActAs(profile, "manager") && venue?.active === false;
+  return <Redirect href={isSettingUp ? "/manage" : "/staff/shift"} />;
 }

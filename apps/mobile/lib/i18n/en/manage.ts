@@ -1,5 +1,159 @@
-export const manage = {};
+export const manage = {
+  manage: {
+    title: "Manage",
+    setUp: "Set up your venue",
+    saved: "Saved.",
+    progress: "{{done}} of {{total}} done",
+    next: "Next: {{step}}",
+    nextEvent: "Next event",
+    shift: "Shift and account",
+    shiftHint: "Work a night, or sign out",
+    state: { done: "Done", needed: "Needed", optional: "Can wait" },
+    branding: { title: "Branding", todo: "Add your address, logo and colours" },
+    floor: {
+      title: "Floor plan",
+      todo: "Place the tables that guests can book",
+      summary_one: "{{count}} table",
+      summary_other: "{{count}} tables",
+    },
+    events: {
+      title: "Events",
+      todo: "Publish a night for guests to book",
+      summary_one: "{{count}} night open for booking",
+      summary_other: "{{count}} nights open for booking",
+    },
+    menu: {
+      title: "Menu",
+      todo: "Type it in, or import a spreadsheet",
+      summary_one: "{{count}} item",
+      summary_other: "{{count}} items",
+    },
+    team: {
+      title: "Staff",
+      todo: "Add your door, floor and bar staff",
+      summary_one: "{{count}} active account",
+      summary_other: "{{count}} active accounts",
+    },
+    hidden: {
+      tag: "Hidden from guests",
+      title: "A few steps to opening night",
+      text: "With an address, a table and a published event, you can go live.",
+    },
+    ready: {
+      title: "Ready when you are",
+      text: "Go live, and guests can find {{name}} in the app and book a table.",
+      action: "Go live",
+      done: "{{name}} is live.",
+    },
+    live: {
+      tag: "Live",
+      title: "Open for booking",
+      text: "Guests can find {{name}} in the app. What you change here reaches them at once.",
+    },
+    hide: {
+      action: "Hide from guests",
+      title: "Hide {{name}}?",
+      text: "It leaves the list of venues and takes no new bookings. Bookings already made still get in at the door.",
+    },
+  },
+  branding: {
+    name: "Name",
+    city: "City",
+    address: "Address",
+    phone: "Phone (optional)",
+    phoneHint: "Shown to guests once it is too late to cancel in the app.",
+    logo: "Logo",
+    logoHint: "A square picture works best.",
+    primaryColor: { label: "Main colour", hint: "Behind headers, and on passes." },
+    accentColor: {
+      label: "Accent colour",
+      hint: "Buttons and free tables. A dark one is lightened to stay readable.",
+    },
+    swatches: "{{label}}: suggestions",
+    swatch: {
+      ember: "Ember",
+      gold: "Gold",
+      lime: "Lime",
+      jade: "Jade",
+      sky: "Sky",
+      violet: "Violet",
+      rose: "Rose",
+    },
+    preview: "What guests see",
+  },
+  timeZone: {
+    label: "Time zone",
+    search: "Search by city",
+    now: "{{time}} now",
+    changed: "Events already planned keep their moment in time, so check their hours after saving.",
+    none: {
+      title: "No time zone matches",
+      text: "Try your country’s capital, or a full name like America/New_York.",
+    },
+  },
+  picture: {
+    choose: "Choose a photo",
+    link: "Paste a link",
+    linkLabel: "Link to a picture",
+    useLink: "Use this link",
+    remove: "Remove",
+  },
+  team: {
+    add: "Add an account",
+    create: "Create account",
+    search: "Search by name or identifier",
+    name: "Name",
+    loginHint: "What they sign in with. It can’t be changed later.",
+    passwordHint: "We made one up. Keep it, or type another.",
+    roles: "Roles they may work",
+    role: {
+      door: "Scans passes and keeps the guest list",
+      waiter: "Answers calls, takes orders and payment",
+      bar: "Prepares orders",
+      manager: "Every role, plus set-up and reports",
+    },
+    account: "Staff account",
+    you: "You",
+    inactive: "Deactivated",
+    noLogin: "No sign-in",
+    none: { title: "Nobody matches", text: "Check the spelling, or add an account." },
+    edit: "Change name or roles",
+    reset: {
+      action: "Reset password",
+      text: "{{name}} is signed out on every device. Whatever waits on their phone is sent after they sign in again.",
+      ownText: "You will be signed out on every device, this one included.",
+    },
+    deactivate: {
+      action: "Deactivate",
+      title: "Deactivate {{name}}?",
+      text: "This account is signed out at once and can’t sign in again. Its orders and payments are kept.",
+    },
+    reactivate: {
+      action: "Reactivate",
+      title: "Reactivate {{name}}?",
+      text: "This account gets its roles back, with the password that it had.",
+    },
+    handover: {
+      title: "Give these to {{name}}",
+      text: "The password is shown only now. They enter both under Staff sign-in.",
+      copy: "Copy both",
+      message: "Identifier: {{login}}\nPassword: {{password}}",
+      copied: "Copied",
+    },
+  },
+};
 
-export const manageRefusals = {};
+export const manageRefusals = {
+  setup_incomplete: "To go live, the venue needs an address, a table and a published event.",
+  not_a_picture: "This file can’t be read as a picture. Try a JPEG or a PNG.",
+  picture_too_large: "This picture can’t be brought under 500 kB. Try another.",
+  login_taken: "This identifier is already in use, here or at another venue. Choose another.",
+  last_manager: "This is the venue’s last manager. Make someone else a manager first.",
+};
 
-export const manageProblems = {};
+export const manageProblems = {
+  picture_link: "Paste a link that starts with https://.",
+  hex_colour: "Enter a colour code, like #F44A22.",
+  staff_identifier: "Use 3 to 40 letters, digits, dots or dashes, with no spaces or accents.",
+  no_role: "Choose at least one role.",
+};

@@ -1,3 +1,4 @@
+import { pickBy } from "es-toolkit/object";
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";
@@ -10,11 +11,24 @@ import { isEditable } from "./details";
 
 /** One table on one night. Without a minimum of its own, it has its usual one. */
 const tableTerms = z.object({ held: z.boolean(), minSpendCents: amountCents.nullable() });
+type TableTerms = z.infer<typeof tableTerms>;
 
-export const termsOf = (event: VenueEvent, tableId: string): z.infer<typeof tableTerms> => ({
+export const termsOf = (event: VenueEvent, tableId: string): TableTerms => ({
   held: event.heldTableIds.includes(tableId),
   minSpendCents: event.minSpendOverrides[tableId] ?? null,
 });
+
+/** Carries one table's edit to others. What it left alone stays as each of them has it. */
+export const sameChangeFor = (
+  tables: Table[],
+  event: VenueEvent,
+  edit: { before: TableTerms; after: TableTerms },
+) =>
+  tables.map(({ id: tableId }) => {
+    const before = termsOf(event, tableId);
+    const change = pickBy(edit.after, (value, name) => value !== edit.before[name]);
+    return { tableId, before, after: { ...before, ...change } };
+  });
 
 /** A booking already made keeps both its table and the minimum spend that was agreed. */
 export const editEventTables = defineCommand({

@@ -4,19 +4,9 @@ import { phoneNumber } from "../../account/phone";
 import { text } from "../../fields";
 import { LIMITS } from "../../limits";
 import { pictureSource } from "../../model/media";
+import { isTimeZone } from "./timeZones";
 
 export const streetAddress = text(200);
-
-/** A zone by its IANA name. A bare offset would not follow daylight saving. */
-export function isTimeZone(name: string) {
-  if (!/^[A-Za-z]{1,20}\/[\w/+-]{1,40}$/.test(name)) return false;
-  try {
-    new Intl.DateTimeFormat("en", { timeZone: name });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 /** With or without its #, in three digits or six. */
 export const brandColor = z

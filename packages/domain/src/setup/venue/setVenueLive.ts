@@ -19,7 +19,7 @@ export const essentialsOf = ({ venue, tables, events }: State, now: number) => (
   events: events.some((event) => isBookable(event, now)),
 });
 
-export const mayGoLive = (state: State, now: number) =>
+const mayGoLive = (state: State, now: number) =>
   Object.values(essentialsOf(state, now)).every(Boolean);
 
 export const setVenueLive = defineCommand({

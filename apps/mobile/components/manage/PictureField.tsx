@@ -1,0 +1,90 @@
+import { uploadPicture } from "@banquette/domain/setup/venue/uploadPicture";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useCommand } from "@/hooks/useCommand";
+import { useRequest } from "@/hooks/useRequest";
+import { radii } from "@/lib/design/tokens";
+import { pickPicture, type PictureUse } from "@/lib/device/pickPicture";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { Column, Row } from "../ui/Layout";
+import { Picture } from "../ui/Picture";
+import { Text } from "../ui/Text";
+import { PictureLinkSheet } from "./PictureLinkSheet";
+
+interface Props {
+  use: PictureUse;
+  label: string;
+  hint: string;
+  venueName: string;
+  value: string;
+  onChange: (source: string) => void;
+  /** So that the form is not saved without a picture that is on its way. */
+  onBusy: (busy: boolean) => void;
+}
+
+export function PictureField({ use, label, hint, venueName, value, onChange, onBusy }: Props) {
+  const { t } = useTranslation();
+  const [linking, setLinking] = useState(false);
+  const upload = useCommand(uploadPicture);
+  const choose = useRequest(async () => {
+    const picked = await pickPicture(use);
+    const result = picked?.ok ? await upload.send({ base64: picked.base64 }) : picked;
+    if (result?.ok) onChange(result.url);
+    return result ?? ({ ok: true } as const);
+  });
+
+  async function choosePhoto() {
+    onBusy(true);
+    await choose.send();
+    onBusy(false);
+  }
+
+  return (
+    <Card role="group" aria-label={label}>
+      <Row gap="md">
+        <Picture source={value} venueName={venueName} initialsSize={24} style={styles.picture} />
+        <Column fill>
+          <Text variant="row">{label}</Text>
+          <Text variant="meta" ink="secondary">
+            {hint}
+          </Text>
+        </Column>
+        {value !== "" && (
+          <IconButton icon="trash" label={t("picture.remove")} onPress={() => onChange("")} />
+        )}
+      </Row>
+      <Callout text={choose.error} />
+      <Row>
+        <Button
+          compact
+          fill
+          variant="secondary"
+          icon="image"
+          label={t("picture.choose")}
+          busy={choose.sending}
+          onPress={choosePhoto}
+        />
+        <Button
+          compact
+          fill
+          variant="secondary"
+          icon="link"
+          label={t("picture.link")}
+          onPress={() => {
+            choose.clearError();
+            setLinking(true);
+          }}
+        />
+      </Row>
+      {linking && <PictureLinkSheet onChoose={onChange} onClose={() => setLinking(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 64, height: 64, borderRadius: radii.field },
+});

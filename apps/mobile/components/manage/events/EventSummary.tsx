@@ -1,0 +1,55 @@
+import type { Booking } from "@banquette/domain/model/booking";
+import { sumBy } from "es-toolkit/math";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useVenueTime } from "@/hooks/useFormat";
+import { space } from "@/lib/design/tokens";
+import type { EventAtVenue } from "../../events/WithEvent";
+import { Card } from "../../ui/Card";
+import { Fact } from "../../ui/Fact";
+import { Column, Row } from "../../ui/Layout";
+import { Picture } from "../../ui/Picture";
+import { Text } from "../../ui/Text";
+import { EventStatusTag } from "./EventStatusTag";
+
+interface Props extends EventAtVenue {
+  bookings: Booking[] | undefined;
+  now: number;
+}
+
+export function EventSummary({ event, venue, bookings, now }: Props) {
+  const { t } = useTranslation();
+  const time = useVenueTime(venue);
+  const kept = bookings?.filter(({ status }) => status !== "cancelled");
+  return (
+    <Card>
+      <Picture
+        source={event.coverUrl}
+        venueName={venue.name}
+        initialsSize={56}
+        style={styles.cover}
+      />
+      <EventStatusTag event={event} now={now} />
+      <Column gap="xs">
+        <Text role="heading" aria-level={2} variant="feature">
+          {event.title}
+        </Text>
+        <Text ink="copy">
+          {time.longDay(event.startsAt)} · {time.hours(event)}
+        </Text>
+      </Column>
+      <Row>
+        <Fact label={t("programme.booked")} value={kept?.length ?? "–"} />
+        <Fact
+          label={t("programme.expected")}
+          value={kept ? sumBy(kept, ({ partySize }) => partySize) : "–"}
+        />
+        <Fact label={t("eventTables.held")} value={event.heldTableIds.length} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { height: 160, marginTop: -space.lg, marginHorizontal: -space.lg },
+});

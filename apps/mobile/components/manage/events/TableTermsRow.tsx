@@ -1,0 +1,55 @@
+import type { VenueEvent } from "@banquette/domain/model/event";
+import type { Table } from "@banquette/domain/model/floor";
+import { termsOf } from "@banquette/domain/setup/events/editEventTables";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useMoney } from "@/hooks/useFormat";
+import { space } from "@/lib/design/tokens";
+import { TableShape } from "../../floorPlan/TableShape";
+import { surfaces } from "../../ui/Card";
+import { Column } from "../../ui/Layout";
+import { Tag } from "../../ui/Tag";
+import { Tappable } from "../../ui/Tappable";
+import { Text } from "../../ui/Text";
+
+export interface TableAtEvent {
+  event: VenueEvent;
+  table: Table;
+  booked: boolean;
+}
+
+export function TableTermsRow({
+  event,
+  table,
+  booked,
+  onPress,
+}: TableAtEvent & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const { held, minSpendCents } = termsOf(event, table.id);
+  const cents = minSpendCents ?? table.minSpendCents;
+
+  return (
+    <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.row]}>
+      <TableShape table={table} look={booked || held ? "booked" : "free"} size={56} />
+      <Column fill>
+        <Text variant="row">{t("plan.table", table)}</Text>
+        <Text variant="meta" ink={minSpendCents === null ? "secondary" : "accent"}>
+          {cents > 0
+            ? t("plan.minimumOf", { amount: money.short(cents) })
+            : t("eventTables.noMinimum")}
+          {minSpendCents !== null &&
+            ` · ${t("eventTables.usually", { amount: money.short(table.minSpendCents) })}`}
+        </Text>
+      </Column>
+      <Column gap="xs" align="flex-end">
+        {booked && <Tag label={t("plan.booked")} />}
+        {held && <Tag tone="caution" label={t("eventTables.held")} />}
+      </Column>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: "row", alignItems: "center", padding: space.md },
+});
