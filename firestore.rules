@@ -40,6 +40,11 @@ service cloud.firestore {
       return isUser(resource.data.guestId) || worksAs(resource.data.venueId, ['door', 'waiter']);
     }
 
+    function isManagerOr(staffField) {
+      return manages(resource.data.venueId)
+        || (isUser(resource.data[staffField]) && worksAt(resource.data.venueId));
+    }
+
     function changed() {
       return request.resource.data.diff(resource.data).affectedKeys();
     }
@@ -97,9 +102,20 @@ service cloud.firestore {
       allow read: if worksAt(resource.data.venueId);
     }
 
+    match /staffNotes/{noteId} {
+      allow read: if worksAt(resource.data.venueId);
+    }
+
     match /conflicts/{conflictId} {
-      allow read: if manages(resource.data.venueId)
-        || (isUser(resource.data.senderId) && worksAt(resource.data.venueId));
+      allow read: if isManagerOr('senderId');
+    }
+
+    match /corrections/{correctionId} {
+      allow read: if isManagerOr('senderId');
+    }
+
+    match /cashUps/{cashUpId} {
+      allow read: if isManagerOr('staffId');
     }
 
     match /notices/{noticeId} {

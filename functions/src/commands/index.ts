@@ -3,11 +3,13 @@ import { bookingHandlers } from "./booking";
 import { cancellationHandlers } from "./cancellation";
 import { doorHandlers } from "./door";
 import { eventHandlers } from "./events";
+import { floorHandlers } from "./floor";
 import { menuHandlers } from "./menu";
 import { planHandlers } from "./plan";
 import { serviceHandlers } from "./service";
 import { shiftHandlers } from "./shift";
 import { teamHandlers } from "./team";
+import { tillHandlers } from "./till";
 import { venueHandlers } from "./venue";
 
 export const handlers = [
@@ -16,10 +18,12 @@ export const handlers = [
   ...cancellationHandlers,
   ...doorHandlers,
   ...eventHandlers,
+  ...floorHandlers,
   ...menuHandlers,
   ...planHandlers,
   ...serviceHandlers,
   ...shiftHandlers,
   ...teamHandlers,
+  ...tillHandlers,
   ...venueHandlers,
 ];

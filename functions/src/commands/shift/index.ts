@@ -1,4 +1,5 @@
+import { endShiftHandler } from "./endShift";
 import { settleConflictHandler } from "./settleConflict";
 import { startShiftHandler } from "./startShift";
 
-export const shiftHandlers = [settleConflictHandler, startShiftHandler];
+export const shiftHandlers = [endShiftHandler, settleConflictHandler, startShiftHandler];

@@ -5,11 +5,12 @@ import { personName } from "./contact";
 const LONGEST_TYPED_PHONE = 40;
 
 /** A phone number as typed in `region`, turned into its international form. */
-export const phoneNumber = (region?: string | null) =>
+export const phoneNumber = (region?: string | null, { optional = false } = {}) =>
   z
     .string()
     .max(LONGEST_TYPED_PHONE)
     .transform((typed, context) => {
+      if (optional && typed.trim() === "") return "";
       const country = region && isSupportedCountry(region) ? region : undefined;
       const parsed = parsePhoneNumberFromString(typed.trim().replace(/^00/, "+"), country);
       if (parsed?.isValid()) return parsed.formatInternational();

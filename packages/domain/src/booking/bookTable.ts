@@ -1,15 +1,14 @@
 import { z } from "zod";
-import { accept, refuse, save } from "../commands/decision";
+import { accept, refuse } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { isBookable } from "../events/schedule";
 import { amountCents, documentId, orDefault } from "../fields";
 import { LIMITS } from "../limits";
 import type { VenueEvent } from "../model/event";
 import type { Table } from "../model/floor";
-import { guestLockId, tableLockId } from "../model/locks";
 import type { Profile } from "../model/profile";
-import { UNREVISED } from "../model/revision";
 import type { Venue } from "../model/venue";
+import { newBooking, occupy } from "./newBooking";
 import { partySchema } from "./party";
 
 interface State {
@@ -59,41 +58,18 @@ export const bookTable = defineCommand({
       return refuse("min_spend_changed");
     }
 
-    const [eventId, tableId, guestId] = [event.id, table.id, sender.id];
-    return accept(
-      [
-        save("tableLocks", { id: tableLockId(eventId, tableId), eventId, tableId }),
-        save("guestLocks", {
-          id: guestLockId(eventId, guestId),
-          eventId,
-          guestId,
-          endsAt: event.endsAt,
-        }),
-        save("bookings", {
-          ...UNREVISED,
-          id: command.id,
-          venueId: venue.id,
-          eventId,
-          tableId,
-          tableLabel: table.label,
-          minSpendCents,
-          guestId,
-          guestName: sender.displayName,
-          guestPhone: sender.phone,
-          partySize: command.partySize,
-          request: command.request,
-          status: "confirmed",
-          entryCode: state.entryCode,
-          checkedInAt: null,
-          admissions: [],
-          entriesCount: 0,
-          spendCents: 0,
-          paidCents: 0,
-          lastCall: null,
-          createdAt: now,
-        }),
-      ],
-      { bookingId: command.id, entryCode: state.entryCode },
-    );
+    const { id, partySize, request } = command;
+    const { entryCode } = state;
+    const guest = { guestId: sender.id, guestName: sender.displayName, guestPhone: sender.phone };
+    const booking = newBooking(event, table, {
+      ...guest,
+      id,
+      partySize,
+      request,
+      minSpendCents,
+      entryCode,
+      createdAt: now,
+    });
+    return accept(occupy(booking, event), { bookingId: id, entryCode });
   },
 });

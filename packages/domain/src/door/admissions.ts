@@ -16,6 +16,8 @@ export const entryFor = (booking: Booking, command: Envelope, sender: Profile): 
   undoneAt: null,
 });
 
+export const admissionOf = ({ id, nickname, createdAt }: Entry) => ({ id, nickname, createdAt });
+
 export const hasAdmission = (booking: Booking, entryId: string) =>
   booking.admissions.some(({ id }) => id === entryId);
 

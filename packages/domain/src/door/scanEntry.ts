@@ -1,4 +1,3 @@
-import { pick } from "es-toolkit/object";
 import { z } from "zod";
 import { normalizeEntryCode } from "../booking/entryCode";
 import { accept, refuse, save } from "../commands/decision";
@@ -6,7 +5,7 @@ import { defineCommand } from "../commands/define";
 import { documentId } from "../fields";
 import type { Booking } from "../model/booking";
 import type { VenueEvent } from "../model/event";
-import { entryFor, withAdmissions } from "./admissions";
+import { admissionOf, entryFor, withAdmissions } from "./admissions";
 
 /** Room for a code typed with spaces. Anything longer is some other QR code. */
 const LONGEST_TYPED_CODE = 100;
@@ -49,10 +48,7 @@ export const scanEntry = defineCommand({
     if (conflict && !command.happened) return refuse(conflict, partyOf(booking));
 
     const entry = { ...entryFor(booking, command, sender), conflict };
-    const admitted = withAdmissions(booking, [
-      ...booking.admissions,
-      pick(entry, ["id", "nickname", "createdAt"]),
-    ]);
+    const admitted = withAdmissions(booking, [...booking.admissions, admissionOf(entry)]);
     return accept([save("bookings", admitted), save("entries", entry)], {
       conflict,
       ...partyOf(admitted),

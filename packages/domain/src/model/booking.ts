@@ -18,6 +18,8 @@ export const bookingSchema = revisionSchema.extend({
   partySize: z.int(),
   request: z.string(),
   status: z.enum(["confirmed", "cancelled", "checked_in", "closed"]),
+  /** Cancelled by staff because nobody came. */
+  noShow: z.boolean().default(false),
   entryCode: z.string(),
   checkedInAt: instant.nullable(),
   /** Admissions not undone. Offline doors can push this past the party's size. */
@@ -27,6 +29,10 @@ export const bookingSchema = revisionSchema.extend({
   entriesCount: z.int(),
   spendCents: z.int().default(0),
   paidCents: z.int().default(0),
+  /** The part of `paidCents` that was paid ahead, and that the venue may keep on a no-show. */
+  depositCents: z.int().default(0),
+  /** The part of the minimum spend that a manager has let go. */
+  waivedCents: z.int().default(0),
   lastCall: callStateSchema.nullable().default(null),
   createdAt: instant,
 });

@@ -1,11 +1,15 @@
 import type { z } from "zod";
 import { bookingSchema } from "./booking";
+import { cashUpSchema } from "./cashUp";
 import { conflictSchema } from "./conflict";
+import { correctionSchema } from "./correction";
 import { entrySchema } from "./entry";
 import { eventSchema } from "./event";
 import { areaSchema, tableSchema } from "./floor";
 import { guestLockSchema, tableLockSchema } from "./locks";
+import { mediaSchema } from "./media";
 import { menuItemSchema } from "./menuItem";
+import { noticeSchema } from "./notice";
 import { orderSchema } from "./order";
 import { paymentSchema } from "./payment";
 import { profileSchema } from "./profile";
@@ -13,17 +17,22 @@ import { receiptSchema } from "./receipt";
 import { shiftSchema } from "./shift";
 import { signInCodeSchema, throttleSchema } from "./signInGuards";
 import { staffLoginSchema } from "./staffLogin";
+import { staffNoteSchema } from "./staffNote";
 import { venueSchema } from "./venue";
 import { waiterCallSchema } from "./waiterCall";
 
 const schemas = {
   areas: areaSchema,
   bookings: bookingSchema,
+  cashUps: cashUpSchema,
   conflicts: conflictSchema,
+  corrections: correctionSchema,
   entries: entrySchema,
   events: eventSchema,
   guestLocks: guestLockSchema,
+  media: mediaSchema,
   menuItems: menuItemSchema,
+  notices: noticeSchema,
   orders: orderSchema,
   payments: paymentSchema,
   profiles: profileSchema,
@@ -31,6 +40,7 @@ const schemas = {
   shifts: shiftSchema,
   signInCodes: signInCodeSchema,
   staffLogins: staffLoginSchema,
+  staffNotes: staffNoteSchema,
   tableLocks: tableLockSchema,
   tables: tableSchema,
   throttles: throttleSchema,

@@ -10,12 +10,16 @@ const orderLineSchema = z.object({
   menuItemId: z.string(),
   name: z.string(),
   qty: z.int(),
+  /** How many of them later voids took back, so that the bar does not pour those. */
+  voidedQty: z.int().default(0),
   priceCents: z.int(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export const orderSchema = bookingRecordSchema.extend({
   ...revisionSchema.shape,
+  /** Only a sale reaches the bar. Voids and comps are negative. */
+  kind: z.enum(["sale", "void", "comp", "shortfall", "kept_deposit"]).default("sale"),
   tableLabel: z.string(),
   lines: z.array(orderLineSchema),
   /** A line for the bar, such as "no ice". */

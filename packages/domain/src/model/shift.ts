@@ -10,5 +10,6 @@ export const shiftSchema = z.object({
   role: staffRoleSchema,
   nickname: z.string(),
   createdAt: instant,
+  endedAt: instant.nullable().default(null),
 });
 export type Shift = z.infer<typeof shiftSchema>;

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
@@ -11,7 +12,7 @@ export const openCall = ({ lastCall }: Booking) => (lastCall?.ackAt === null ? l
 
 /** Milliseconds until the guest may call again. The wait starts when a waiter takes the call. */
 export const cooldownLeft = ({ lastCall }: Booking, now: number) =>
-  lastCall?.ackAt ? Math.max(0, lastCall.ackAt + CALL_COOLDOWN - now) : 0;
+  lastCall?.ackAt ? clamp(lastCall.ackAt + CALL_COOLDOWN - now, 0, CALL_COOLDOWN) : 0;
 
 export const callWaiter = defineCommand({
   type: "callWaiter",

@@ -1,15 +1,14 @@
 import { z } from "zod";
-import { accept, refuse, save } from "../commands/decision";
+import { accept, refuse } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { amountCents, documentId, orDefault, text } from "../fields";
 import { LIMITS } from "../limits";
 import { wasQuotable } from "../menu/prices";
-import { bookingLinks, isLive, type Booking } from "../model/booking";
+import { isLive, type Booking } from "../model/booking";
 import type { VenueEvent } from "../model/event";
 import type { MenuItem } from "../model/menuItem";
 import type { OrderLine } from "../model/order";
-import { UNREVISED } from "../model/revision";
-import { linesTotal } from "./ledger";
+import { linesTotal, postOrder } from "./ledger";
 
 const requestedLineSchema = z.object({
   menuItemId: documentId,
@@ -18,6 +17,8 @@ const requestedLineSchema = z.object({
   priceCents: amountCents,
 });
 export type RequestedLine = z.infer<typeof requestedLineSchema>;
+
+export const orderNoteForm = z.object({ note: text(LIMITS.orderNoteLength) });
 
 interface State {
   booking: Booking | null;
@@ -40,7 +41,7 @@ function priceLines(
     const priceCents = quoteHolds(item, quoted) ? quoted : item.priceCents;
     if (priceCents !== quoted) objection ??= "price_changed";
     if (!item.available || item.archived) objection = "unavailable";
-    lines.push({ menuItemId, name: item.name, qty, priceCents });
+    lines.push({ menuItemId, name: item.name, qty, voidedQty: 0, priceCents });
   }
   return { lines, objection };
 }
@@ -52,7 +53,7 @@ export const placeOrder = defineCommand({
   fields: z.object({
     bookingId: documentId,
     lines: z.array(requestedLineSchema).min(1).max(LIMITS.linesPerOrder),
-    note: orDefault(text(LIMITS.orderNoteLength), ""),
+    note: orDefault(orderNoteForm.shape.note, ""),
     /** The waiter already fetched it, so the bar must not pour it again. */
     served: orDefault(z.boolean(), false),
   }),
@@ -74,31 +75,21 @@ export const placeOrder = defineCommand({
     const totalCents = linesTotal(priced.lines);
     if (totalCents > LIMITS.amountCents) return refuse("invalid_input");
 
-    const spendCents = booking.spendCents + totalCents;
-    return accept(
-      [
-        save("bookings", { ...booking, spendCents }),
-        save("orders", {
-          ...UNREVISED,
-          ...bookingLinks(booking),
-          id: command.id,
-          tableLabel: booking.tableLabel,
-          lines: priced.lines,
-          note: command.note,
-          totalCents,
-          status: byStaff && command.served ? "served" : "new",
-          paid: spendCents <= booking.paidCents,
-          sequence: booking.revision,
-          createdBy: sender.id,
-          nickname: sender.nickname,
-          conflict,
-          // The bar serves the oldest first, so a guest's own clock must not move them up.
-          createdAt: byStaff ? command.madeAt : now,
-          receivedAt: now,
-          statusChangedAt: now,
-        }),
-      ],
-      { conflict, totalCents },
+    // One more sale changes nothing about which earlier orders are paid, so none is read.
+    const writes = postOrder(
+      { booking, orders: [] },
+      {
+        kind: "sale",
+        lines: priced.lines,
+        note: command.note,
+        totalCents,
+        status: byStaff && command.served ? "served" : "new",
+        conflict,
+        // The bar serves the oldest first, so a guest's own clock must not move them up.
+        createdAt: byStaff ? command.madeAt : now,
+      },
+      { command, sender, now },
     );
+    return accept(writes, { conflict, totalCents });
   },
 });

@@ -43,6 +43,7 @@ export const startShift = defineCommand({
       role,
       nickname,
       createdAt: now,
+      endedAt: null,
     };
     return accept([save("shifts", shift), save("profiles", { ...sender, nickname })], { shift });
   },
