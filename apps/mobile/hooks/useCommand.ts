@@ -8,9 +8,10 @@ import { useApp } from "./useApp";
 import { useRequest, type Worded } from "./useRequest";
 
 /** Sends a command that needs the server. A retry keeps its id, so it cannot count twice. */
-export function useCommand<Fields extends z.ZodType<unknown, object>, Answer extends Worded>({
-  type,
-}: CommandDefinition<Fields, never, Answer>) {
+export function useCommand<Fields extends z.ZodType<unknown, object>, Answer extends Worded>(
+  { type }: CommandDefinition<Fields, never, Answer>,
+  onAccepted?: () => void,
+) {
   const { connection, services } = useApp();
   const unanswered = useRef<{ id: string; fields: z.input<Fields> }[]>([]);
 
@@ -25,6 +26,7 @@ export function useCommand<Fields extends z.ZodType<unknown, object>, Answer ext
     });
     const others = unanswered.current.filter((attempt) => attempt !== earlier);
     unanswered.current = isCallFailure(reply) ? [...others, { id, fields }] : others;
+    if (reply.ok) onAccepted?.();
     // The server answers with this command's own rule.
     return reply as Answer | GeneralRefusal | CallFailure;
   });

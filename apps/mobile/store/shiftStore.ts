@@ -1,4 +1,6 @@
 import { shiftSchema, type Shift } from "@banquette/domain/model/shift";
+import { xor } from "es-toolkit/array";
+import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { workNight, type WorkingNight } from "@/lib/outbox/workNight";
 import type { Shelf } from "@/lib/storage/shelf";
@@ -9,12 +11,18 @@ type Dependencies = Parameters<typeof workNight>[1] & { shelf: Shelf };
 export async function createShiftStore(dependencies: Dependencies) {
   const { shelf } = dependencies;
   const { data: stored } = await shelf.read("shift", shiftSchema.nullable());
-  const store = createStore<{ night: WorkingNight | null }>(() => ({
+  const { data: ownTableIds = [] } = await shelf.read("ownTables", z.array(z.string()));
+  const store = createStore<{ night: WorkingNight | null; ownTableIds: string[] }>(() => ({
+    ownTableIds,
     night: stored ? workNight(stored, dependencies) : null,
   }));
 
   return {
     store,
+    toggleOwnTable(tableId: string) {
+      store.setState(({ ownTableIds }) => ({ ownTableIds: xor(ownTableIds, [tableId]) }));
+      void shelf.write("ownTables", store.getState().ownTableIds);
+    },
     async switchTo(shift: Shift | null) {
       await shelf.write("shift", shift);
       store.getState().night?.close();

@@ -1,8 +1,9 @@
 import type { Pass } from "@banquette/domain/booking/pass";
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useState, type ComponentType } from "react";
+import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
-import { useAccount, useApp } from "@/hooks/useApp";
+import { useAccount } from "@/hooks/useApp";
+import { useIsOverdue } from "@/hooks/useIsOverdue";
 import { usePasses } from "@/hooks/usePasses";
 import { LoadingScreen } from "../shell/LoadingScreen";
 import { NotFoundScreen } from "../shell/NotFoundScreen";
@@ -11,22 +12,14 @@ import { Screen } from "../ui/Screen";
 import { VenueTheme } from "../ui/VenueTheme";
 import { SignInPrompt } from "./SignInPrompt";
 
-/** A booking's reply can beat its snapshot, so one that is missing gets this long to appear. */
-const SNAPSHOT_GRACE = 5_000;
-
 /** Loads the route's booking for a screen, in the colours of its own venue. */
 export function WithPass({ screen: PassScreen }: { screen: ComponentType<{ pass: Pass }> }) {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { clock } = useApp().services;
   const account = useAccount();
   const passes = usePasses();
   const pass = passes.data?.find((candidate) => candidate.id === id);
-  const [overdue, setOverdue] = useState(false);
-  useEffect(
-    () => (pass ? undefined : clock.after(SNAPSHOT_GRACE, () => setOverdue(true))),
-    [clock, pass],
-  );
+  const overdue = useIsOverdue(!pass);
 
   if (!account) {
     return (

@@ -1,15 +1,16 @@
 import type { Booking } from "@banquette/domain/model/booking";
 import { guestMatcher } from "@banquette/domain/search";
+import { useRouter } from "expo-router";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDoor } from "@/hooks/useDoor";
 import { useLive } from "@/hooks/useLive";
 import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { nightBookings } from "@/lib/firebase/queries/night";
-import { SyncButton } from "../sync/SyncButton";
 import { BackHeader } from "../ui/BackHeader";
 import { EmptyState } from "../ui/EmptyState";
 import { Field } from "../ui/Field";
+import { IconButton } from "../ui/IconButton";
 import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
@@ -27,6 +28,7 @@ const nameOrder = new Intl.Collator();
 /** For a guest whose phone is dead. */
 export function GuestListScreen() {
   const { t } = useTranslation();
+  const router = useRouter();
   const door = useDoor();
   const load = useLive(nightBookings(useWorkingNight().shift));
   const bookings = useNight((night) => night.bookings);
@@ -42,7 +44,17 @@ export function GuestListScreen() {
 
   const header = (
     <>
-      <BackHeader title={t("door.guestList")} parent="/staff" action={<SyncButton />} />
+      <BackHeader
+        title={t("door.guestList")}
+        parent="/staff"
+        action={
+          <IconButton
+            icon="person-add"
+            label={t("walkIn.title")}
+            onPress={() => router.push("/staff/book")}
+          />
+        }
+      />
       <Field
         kind="search"
         label={t("staff.searchGuests")}

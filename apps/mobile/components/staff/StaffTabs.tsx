@@ -11,11 +11,24 @@ export function StaffTabs() {
       sceneKey={id}
       tabs={[
         {
+          route: "recap",
+          title: t("staff.tabs.recap"),
+          icon: "grid",
+          offered: manages || role === "waiter",
+        },
+        {
           route: "scanner",
           title: t("staff.tabs.scanner"),
           icon: "scan",
           offered: manages || role === "door",
         },
+        {
+          route: "bar",
+          title: t("staff.tabs.bar"),
+          icon: "wine",
+          offered: manages || role === "bar",
+        },
+        { route: "report", title: t("staff.tabs.report"), icon: "stats-chart", offered: manages },
         { route: "more", title: t("staff.tabs.more"), icon: "person-circle" },
       ]}
     />

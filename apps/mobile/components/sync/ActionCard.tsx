@@ -18,6 +18,7 @@ const ICONS: Record<OutboxType, IconName> = {
   acknowledgeCall: "hand-left",
   placeOrder: "receipt",
   setOrderStatus: "wine",
+  chargeShortfall: "trending-up",
   recordPayment: "card",
 };
 
@@ -39,6 +40,8 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
     switch (command.type) {
       case "placeOrder":
         return t("sync.action.placeOrder", { amount: money.exact(linesTotal(command.lines)) });
+      case "chargeShortfall":
+        return t("sync.action.chargeShortfall", { amount: money.exact(command.amountCents) });
       case "recordPayment":
         return t(`sync.action.${command.method}`, { amount: money.exact(command.amountCents) });
       case "setOrderStatus":

@@ -9,6 +9,7 @@ const CONFLICTS = [
   "not_checked_in",
   "unavailable",
   "price_changed",
+  "shortfall_changed",
   "already_paid",
 ] as const;
 

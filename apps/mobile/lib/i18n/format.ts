@@ -16,6 +16,7 @@ export const moneyFormat = memoize((locale: string) => {
     exact: (cents: number) => exact.format(cents / 100),
     /** Without the cents when there are none: for prices on a tile, never for a bill. */
     short: (cents: number) => (cents % 100 === 0 ? whole : exact).format(cents / 100),
+    decimalMark: bare.format(0).includes(",") ? ("," as const) : ("." as const),
     /** As it would be typed into a field. */
     typed: (cents: number) => bare.format(cents / 100),
   };
@@ -41,6 +42,12 @@ const dateFormats = memoize((key: string) => {
 /** Dates and times as a venue's own clock shows them, wherever the phone is. */
 export const timeFormat = (locale: string, timeZone?: string) =>
   dateFormats(timeZone ? `${locale} ${timeZone}` : locale);
+
+/** Minutes and seconds, as a stopwatch shows them. */
+export function stopwatch(milliseconds: number) {
+  const seconds = Math.max(0, Math.ceil(milliseconds / 1_000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
 
 export const initialsOf = (name: string) =>
   (name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [])

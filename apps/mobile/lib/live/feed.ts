@@ -49,7 +49,7 @@ export function openFeed<Name extends CollectionName>(
 
   async function save() {
     unsaved = true;
-    if (saving) return;
+    if (saving || query.transient) return;
     saving = true;
     while (unsaved && !closed) {
       unsaved = false;

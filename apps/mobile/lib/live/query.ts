@@ -5,6 +5,8 @@ export interface LiveQuery<Name extends CollectionName = CollectionName> {
   key: string;
   /** Public data, which outlives a sign-out. Anything else belongs to the account. */
   shared?: true;
+  /** Too large to store, and of no use offline. */
+  transient?: true;
   collection: Name;
   /** One document, in place of filters. */
   id?: string;

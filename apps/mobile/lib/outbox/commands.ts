@@ -14,6 +14,7 @@ import { acknowledgeCall } from "@banquette/domain/service/acknowledgeCall";
 import { placeOrder } from "@banquette/domain/service/placeOrder";
 import { recordPayment } from "@banquette/domain/service/recordPayment";
 import { setOrderStatus } from "@banquette/domain/service/setOrderStatus";
+import { chargeShortfall } from "@banquette/domain/till/chargeShortfall";
 import { z } from "zod";
 import type { Night } from "./night";
 
@@ -25,6 +26,11 @@ const onPhone = <Fields extends z.ZodType, State, Answer extends Result>(
 
 const bookingWhere = ({ bookings }: Night, matches: (booking: Booking) => boolean) =>
   bookings.find(matches) ?? null;
+
+const billOf = (night: Night, { bookingId }: { bookingId: string }) => ({
+  booking: bookingWhere(night, ({ id }) => id === bookingId),
+  orders: night.orders.filter((order) => order.bookingId === bookingId),
+});
 
 const outboxCommands = {
   scanEntry: onPhone(scanEntry, (night, { code }) => ({
@@ -48,10 +54,8 @@ const outboxCommands = {
   setOrderStatus: onPhone(setOrderStatus, (night, { orderId }) => ({
     order: night.orders.find(({ id }) => id === orderId) ?? null,
   })),
-  recordPayment: onPhone(recordPayment, (night, { bookingId }) => ({
-    booking: bookingWhere(night, ({ id }) => id === bookingId),
-    orders: night.orders.filter((order) => order.bookingId === bookingId),
-  })),
+  chargeShortfall: onPhone(chargeShortfall, billOf),
+  recordPayment: onPhone(recordPayment, billOf),
 };
 
 type Commands = typeof outboxCommands;

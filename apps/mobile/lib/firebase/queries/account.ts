@@ -15,3 +15,12 @@ export const ownBookings = (userId: string): LiveQuery<"bookings"> => ({
   filters: [["guestId", "==", userId]],
   latest: { by: "createdAt", count: BOOKINGS_LISTED },
 });
+
+export const ownOrders = (userId: string, bookingId: string): LiveQuery<"orders"> => ({
+  key: `orders/${bookingId}`,
+  collection: "orders",
+  filters: [
+    ["guestId", "==", userId],
+    ["bookingId", "==", bookingId],
+  ],
+});

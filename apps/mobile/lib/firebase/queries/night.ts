@@ -1,23 +1,32 @@
+import type { Filter } from "@banquette/domain/model/collections";
 import type { Shift } from "@banquette/domain/model/shift";
 import type { LiveQuery } from "../../live/query";
 
 export type NightRef = Pick<Shift, "venueId" | "eventId">;
+
+type NightCollection =
+  | "bookings"
+  | "orders"
+  | "payments"
+  | "staffNotes"
+  | "shifts"
+  | "cashUps"
+  | "corrections"
+  | "conflicts";
 
 const NIGHTS = "night/";
 
 export const isOfAnotherNight = (key: string, { eventId }: NightRef) =>
   key.startsWith(NIGHTS) && !key.startsWith(`${NIGHTS}${eventId}/`);
 
-const ofNight = <Name extends "bookings" | "orders">(
+const ofNight = <Name extends NightCollection>(
   collection: Name,
   { venueId, eventId }: NightRef,
+  ...narrowing: Filter<Name>[]
 ): LiveQuery<Name> => ({
-  key: `${NIGHTS}${eventId}/${collection}`,
+  key: [`${NIGHTS}${eventId}`, collection, ...narrowing.flat()].join("/"),
   collection,
-  filters: [
-    ["venueId", "==", venueId],
-    ["eventId", "==", eventId],
-  ],
+  filters: [["venueId", "==", venueId], ["eventId", "==", eventId], ...narrowing],
 });
 
 export const nightEvent = ({ eventId }: NightRef): LiveQuery<"events"> => ({
@@ -32,4 +41,25 @@ export const nightOrders = (night: NightRef): LiveQuery<"orders"> => ({
   ...ofNight("orders", night),
   // A busy night's settled orders would not fit in a phone's storage.
   stores: (order) => !order.paid || order.status !== "served",
+});
+
+export const nightNotes = (night: NightRef) => ofNight("staffNotes", night);
+
+export const billPayments = (night: NightRef, bookingId: string) =>
+  ofNight("payments", night, ["bookingId", "==", bookingId]);
+
+export const drawerPayments = (night: NightRef, staffId: string) =>
+  ofNight("payments", night, ["drawerId", "==", staffId]);
+
+export const drawerCashUps = (night: NightRef, staffId: string) =>
+  ofNight("cashUps", night, ["staffId", "==", staffId]);
+
+/** A report shows the server's whole night or nothing, never part of a stored one. */
+export const wholeNight = <Name extends NightCollection>(
+  collection: Name,
+  night: NightRef,
+): LiveQuery<Name> => ({
+  ...ofNight(collection, night),
+  key: `report/${night.eventId}/${collection}`,
+  transient: true,
 });

@@ -67,5 +67,6 @@ export const fieldProblems = {
   code: "Enter the 6 digits from the email.",
   not_an_amount: "Enter an amount in euros, like 12.50.",
   ambiguous: "This could be thousands or cents. Type it like 1000 or 1.00.",
+  zero: "Enter more than zero.",
   too_large: "An amount can be €1,000,000 at most.",
 };

@@ -1,3 +1,106 @@
-export const floor = {};
+export const floor = {
+  table: {
+    more: "More",
+    addOrder: "Add order",
+    repeat: "Repeat",
+    markServed: "Mark served",
+    acknowledge: "I’ll take it",
+    callTaken: "{{nickname}} took the call",
+    arrived: "{{entriesCount}}/{{partySize}} arrived",
+    noShow: "No-show",
+    paymentPending: "Payment pending sync",
+    noteBy: "Staff note · {{nickname}}",
+    needsSignal: "These need a connection. Orders and payments don’t.",
+    settledOffline: {
+      title: "Earlier orders are settled",
+      text: "They show again once you have a connection.",
+    },
+    reason: "Reason",
+    reasonHint: "Kept with your name, for the manager. The guest never sees it.",
+    note: { action: "Add a staff note", label: "Note", hint: "Only staff can read it." },
+    resize: { action: "Change the party size" },
+    move: {
+      action: "Move to another table",
+      text: "The bill, open orders and entry code follow. The minimum spend stays as agreed.",
+      confirm: "Move",
+    },
+    deposit: {
+      action: "Record a deposit",
+      text: "It counts toward the bill. Before the doors open, it stays out of the night’s cash-up.",
+      confirm: "Record deposit",
+    },
+    void: {
+      action: "Void an order or a line",
+      which: "Which order",
+      howMany: "How many to take off",
+      none: "Nothing is left to void.",
+      confirm: "Void {{amount}}",
+    },
+    comp: {
+      action: "Comp part of the bill",
+      text: "The guest sees it as “On the house”.",
+      confirm: "Comp",
+    },
+    keepDeposit: { action: "Keep the deposit", confirm: "Keep {{amount}}" },
+    refund: {
+      action: "Record a refund",
+      text: "For money that you give back. It comes out of your own cash-up.",
+      confirm: "Record refund",
+    },
+    reverse: {
+      action: "Reverse a payment",
+      text: "For one that was recorded by mistake. Its amount is due again, and comes off the cash-up of whoever took it.",
+      none: "This bill has no payments.",
+      confirm: "Reverse",
+    },
+    release: {
+      action: "Release or cancel",
+      text: "The table is freed, the pass stops working, and the guest is told.",
+      noAccount:
+        "The table is freed and the pass stops working. This guest has no account, so tell them yourself.",
+      no_show: "They didn’t show up",
+      cancelled_by_venue: "Cancel for the guest",
+      deposit: "A manager then keeps or refunds the deposit, from this table’s More.",
+      confirm: "Free the table",
+    },
+    close: {
+      action: "Close table",
+      title: "Close this table?",
+      text: "It goes back on sale. You can reopen it while it stays free.",
+      missing_one: "{{count}} of the party hasn’t arrived, and will be refused at the door.",
+      missing_other: "{{count}} of the party haven’t arrived, and will be refused at the door.",
+      unserved: "An order hasn’t been marked served.",
+    },
+    reopen: {
+      action: "Reopen table",
+      title: "Reopen this table?",
+      text: "The party can order again, and their pass works again.",
+    },
+  },
+  walkIn: {
+    title: "New booking",
+    name: "Guest’s name",
+    phone: "Phone (optional)",
+    seatNow: "Seat them now",
+    seatNowHint: "Counts the whole party in.",
+    bookAndSeat: "Book and seat",
+    held: "held back",
+    noTable: "No table that fits is free.",
+  },
+};
 
-export const floorRefusals = {};
+export const floorRefusals = {
+  too_few_seats: "That table doesn’t seat this many.",
+  more_inside: "More people than that have already come in.",
+  party_inside: "This party has already arrived.",
+  not_started: "The event hasn’t started, so they aren’t a no-show yet.",
+  not_settled: "The bill isn’t settled yet.",
+  under_minimum:
+    "The table is under its minimum spend. Add the shortfall in Checkout, or have a manager waive it.",
+  table_reseated: "Another party has this table now.",
+  guest_reseated: "This guest has booked another table since.",
+  needs_manager: "The bar has started this, so only a manager can void it.",
+  already_corrected: "Someone has already done this.",
+  more_than_bill: "That is more than is left on the bill.",
+  more_than_owed: "That is more than is owed back. Void or comp something first.",
+};

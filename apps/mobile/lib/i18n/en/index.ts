@@ -8,7 +8,7 @@ import { manageEvents, manageEventsProblems, manageEventsRefusals } from "./mana
 import { manageMenu, manageMenuProblems, manageMenuRefusals } from "./manageMenu";
 import { managePlan, managePlanProblems, managePlanRefusals } from "./managePlan";
 import { pass, passRefusals } from "./pass";
-import { report, reportRefusals } from "./report";
+import { report } from "./report";
 import { service, serviceRefusals } from "./service";
 import { signIn, signInRefusals } from "./signIn";
 import { staff } from "./staff";
@@ -39,7 +39,6 @@ export const en = {
     ...accountRefusals,
     ...serviceRefusals,
     ...floorRefusals,
-    ...reportRefusals,
     ...manageRefusals,
     ...manageEventsRefusals,
     ...managePlanRefusals,

@@ -1,7 +1,7 @@
 export const staff = {
   staff: {
     role: { door: "Door", waiter: "Waiter", bar: "Bar", manager: "Manager" },
-    tabs: { recap: "Tables", scanner: "Scanner", bar: "Bar", report: "Report", more: "My shift" },
+    tabs: { recap: "Recap", scanner: "Scanner", bar: "Bar", report: "Report", more: "My shift" },
     manage: "Manage the venue",
     searchGuests: "Search by name, phone or table",
     noGuests: { title: "Nobody here", text: "No booking for this night matches." },
@@ -55,6 +55,7 @@ export const staff = {
       recordReentry: "Re-entry",
       acknowledgeCall: "Call taken",
       placeOrder: "Order of {{amount}}",
+      chargeShortfall: "Shortfall of {{amount}}",
       card: "{{amount}} by card",
       cash: "{{amount}} in cash",
       new: "Order put back to new",
@@ -71,6 +72,7 @@ export const staff = {
       not_checked_in: "Nobody from this party had come in before.",
       unavailable: "An item had sold out, so check with the bar.",
       price_changed: "A price was out of date, so the menu’s price was charged.",
+      shortfall_changed: "The table’s shortfall had changed, so it may have been charged too much.",
       already_paid: "The bill had been paid meanwhile, so money is owed back to the guest.",
     },
     setAside: "The server failed on this three times. It is still saved on this phone.",

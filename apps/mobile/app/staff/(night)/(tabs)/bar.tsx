@@ -1,0 +1,1 @@
+export { BarQueueScreen as default } from "@/components/bar/BarQueueScreen";

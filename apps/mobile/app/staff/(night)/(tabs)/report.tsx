@@ -1,0 +1,1 @@
+export { TonightsReportScreen as default } from "@/components/report/ReportScreen";

@@ -1,0 +1,6 @@
+import { CheckoutScreen } from "@/components/checkout/CheckoutScreen";
+import { WithBill } from "@/components/tablePanel/WithBill";
+
+export default function CheckoutRoute() {
+  return <WithBill screen={CheckoutScreen} />;
+}

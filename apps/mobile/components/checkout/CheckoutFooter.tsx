@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+import type { Checkout } from "@/hooks/useCheckout";
+import { useMoney } from "@/hooks/useFormat";
+import { AmountRow } from "../ui/AmountRow";
+import { Row } from "../ui/Layout";
+import { SubmitButton } from "../ui/SubmitButton";
+import { Text } from "../ui/Text";
+
+/** Past this many characters, the largest type would not fit a small phone. */
+const LONGEST_FIGURE = 7;
+
+export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const { method, dueCents, owedCents, changeCents, request, confirm } = checkout;
+  const isShort = changeCents !== null && changeCents < 0;
+  const change = money.exact(Math.abs(changeCents ?? 0));
+  const changeLabel = t(isShort ? "checkout.short" : "checkout.change");
+
+  return (
+    <>
+      <AmountRow
+        total
+        label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}
+        cents={Math.abs(dueCents)}
+      />
+      {changeCents !== null && (
+        <Row role="status" aria-label={`${changeLabel}, ${change}`} justify="space-between" wrap>
+          <Text variant="row">{changeLabel}</Text>
+          <Text
+            variant={change.length > LONGEST_FIGURE ? "page" : "figure"}
+            ink={isShort ? "bad" : "good"}
+            allowFontScaling={false}
+          >
+            {change}
+          </Text>
+        </Row>
+      )}
+      <SubmitButton
+        label={
+          method && owedCents
+            ? t(`checkout.confirm.${method}`, { amount: money.exact(owedCents) })
+            : t("checkout.confirm.plain")
+        }
+        request={request}
+        disabled={!method || isShort || (dueCents <= 0 && !request.sending)}
+        onPress={confirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Order } from "@banquette/domain/model/order";
+import { standingLines } from "@banquette/domain/service/ledger";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMoney } from "@/hooks/useFormat";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Layout";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+
+export const STATUS_TONES = {
+  new: "info",
+  preparing: "caution",
+  ready: "good",
+  served: "neutral",
+} as const;
+
+export const describeLine = ({ qty, name }: { qty: number; name: string }) => `${qty} × ${name}`;
+
+export const newestFirst = (orders: Order[]) =>
+  [...orders].sort((a, b) => b.createdAt - a.createdAt);
+
+interface Props {
+  order: Order;
+  /** When it was taken, on the venue's clock. */
+  time: string;
+  children?: ReactNode;
+}
+
+export function OrderCard({ order, time, children }: Props) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const isLiveSale = order.kind === "sale" && standingLines(order).length > 0;
+
+  return (
+    <Card role="article">
+      <Row align="flex-start">
+        <Row fill wrap gap="xs">
+          {isLiveSale ? (
+            <Tag tone={STATUS_TONES[order.status]} label={t(`orders.status.${order.status}`)} />
+          ) : (
+            <Tag
+              label={order.kind === "sale" ? t("orders.voided") : t(`orders.kind.${order.kind}`)}
+            />
+          )}
+          {isLiveSale && order.paid && (
+            <Tag tone="good" icon="checkmark" label={t("orders.paid")} />
+          )}
+        </Row>
+        <Text variant="section">{money.exact(order.totalCents)}</Text>
+      </Row>
+      <Column>
+        {order.lines.map((line, index) => (
+          <Text key={index} variant="row">
+            {describeLine(line)}
+          </Text>
+        ))}
+        {order.note !== "" && <Text ink="copy">{t("orders.quoted", { note: order.note })}</Text>}
+        <Text
+          variant="meta"
+          ink="secondary"
+        >{`${time} · ${order.nickname || t("orders.fromTable")}`}</Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}

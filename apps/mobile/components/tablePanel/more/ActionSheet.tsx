@@ -1,0 +1,51 @@
+import type { Bill } from "@banquette/domain/service/ledger";
+import type { ReactNode } from "react";
+import { FormSheet } from "../../ui/FormSheet";
+import { SubmitButton, type RequestState } from "../../ui/SubmitButton";
+import { Text } from "../../ui/Text";
+
+export interface TableSheetProps extends Bill {
+  onClose: () => void;
+}
+
+interface Props {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  request: RequestState;
+  dirty?: boolean;
+  disabled?: boolean;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A small form with one button, which sends one command. */
+export function ActionSheet({
+  text,
+  confirmLabel,
+  request,
+  dirty = false,
+  disabled,
+  onConfirm,
+  children,
+  ...sheet
+}: Props) {
+  return (
+    <FormSheet
+      dirty={dirty}
+      footer={
+        <SubmitButton
+          label={confirmLabel}
+          request={request}
+          disabled={disabled}
+          onPress={onConfirm}
+        />
+      }
+      {...sheet}
+    >
+      {!!text && <Text ink="copy">{text}</Text>}
+      {children}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { compBill } from "@banquette/domain/till/compBill";
+import { useTranslation } from "react-i18next";
+import { useCommand } from "@/hooks/useCommand";
+import type { TableSheetProps } from "./ActionSheet";
+import { AmountSheet } from "./AmountSheet";
+
+export function CompSheet({ booking, onClose }: TableSheetProps) {
+  const { t } = useTranslation();
+  const request = useCommand(compBill, onClose);
+  return (
+    <AmountSheet
+      title={t("table.comp.action")}
+      text={t("table.comp.text")}
+      confirmLabel={t("table.comp.confirm")}
+      request={request}
+      onConfirm={(comp) => request.send({ ...comp, bookingId: booking.id })}
+      onClose={onClose}
+    />
+  );
+}

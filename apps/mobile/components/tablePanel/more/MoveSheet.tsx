@@ -1,0 +1,27 @@
+import { moveBooking } from "@banquette/domain/floor/moveBooking";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCommand } from "@/hooks/useCommand";
+import { useFreeTables } from "@/hooks/useFreeTables";
+import { FreeTablePicker } from "../../walkIn/FreeTablePicker";
+import { ActionSheet, type TableSheetProps } from "./ActionSheet";
+
+export function MoveSheet({ booking, onClose }: TableSheetProps) {
+  const { t } = useTranslation();
+  const request = useCommand(moveBooking, onClose);
+  const tables = useFreeTables().filter(({ seats }) => seats >= booking.partySize);
+  const [tableId, setTableId] = useState<string>();
+  return (
+    <ActionSheet
+      title={t("table.move.action")}
+      text={t("table.move.text")}
+      confirmLabel={t("table.move.confirm")}
+      request={request}
+      disabled={!tableId}
+      onConfirm={() => tableId && request.send({ bookingId: booking.id, tableId })}
+      onClose={onClose}
+    >
+      <FreeTablePicker tables={tables} chosenId={tableId} onChoose={setTableId} />
+    </ActionSheet>
+  );
+}

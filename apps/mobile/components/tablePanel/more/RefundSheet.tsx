@@ -1,0 +1,28 @@
+import type { PaymentMethod } from "@banquette/domain/model/payment";
+import { amountDue } from "@banquette/domain/service/ledger";
+import { recordRefund } from "@banquette/domain/till/recordRefund";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCommand } from "@/hooks/useCommand";
+import { MethodTiles } from "../../checkout/MethodTiles";
+import type { TableSheetProps } from "./ActionSheet";
+import { AmountSheet } from "./AmountSheet";
+
+export function RefundSheet({ booking, onClose }: TableSheetProps) {
+  const { t } = useTranslation();
+  const request = useCommand(recordRefund, onClose);
+  const [method, setMethod] = useState<PaymentMethod>("card");
+  return (
+    <AmountSheet
+      title={t("table.refund.action")}
+      text={t("table.refund.text")}
+      confirmLabel={t("table.refund.confirm")}
+      suggestedCents={-amountDue(booking)}
+      request={request}
+      onConfirm={(refund) => request.send({ ...refund, method, bookingId: booking.id })}
+      onClose={onClose}
+    >
+      <MethodTiles value={method} onChange={setMethod} />
+    </AmountSheet>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Order } from "@banquette/domain/model/order";
+import { linesTotal, standingLines } from "@banquette/domain/service/ledger";
+import { mayVoid, voidOrder } from "@banquette/domain/till/voidOrder";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useCommand } from "@/hooks/useCommand";
+import { useMoney } from "@/hooks/useFormat";
+import { useProfile } from "@/hooks/useProfile";
+import { describeLine, newestFirst } from "../../orders/OrderCard";
+import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
+import { Section } from "../../ui/Section";
+import { Stepper } from "../../ui/Stepper";
+import type { TableSheetProps } from "./ActionSheet";
+import { ReasonSheet } from "./ReasonSheet";
+
+export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const { data: profile } = useProfile();
+  const request = useCommand(voidOrder, onClose);
+  const [order, setOrder] = useState<Order>();
+  const [quantities, setQuantities] = useState<number[]>([]);
+  const sales = newestFirst(orders).filter(
+    (other) => other.kind === "sale" && standingLines(other).length > 0,
+  );
+  const lines =
+    order?.lines.map((line, index) => ({
+      ...line,
+      most: line.qty - line.voidedQty,
+      qty: quantities[index] ?? 0,
+    })) ?? [];
+
+  function choose(chosen: Order) {
+    setOrder(chosen);
+    setQuantities(chosen.lines.map((line) => line.qty - line.voidedQty));
+  }
+
+  return (
+    <ReasonSheet
+      title={t("table.void.action")}
+      confirmLabel={t("table.void.confirm", { amount: money.exact(linesTotal(lines)) })}
+      request={request}
+      disabled={!lines.some(({ qty }) => qty > 0)}
+      onConfirm={(reason) =>
+        order && request.send({ bookingId: booking.id, orderId: order.id, quantities, reason })
+      }
+      onClose={onClose}
+    >
+      <Section label={t(order ? "table.void.howMany" : "table.void.which")}>
+        <RowGroup>
+          {sales.length === 0 && <ListRow title={t("table.void.none")} />}
+          {!order &&
+            sales.map((sale) => {
+              const allowed = !!profile && mayVoid(profile, sale);
+              return (
+                <ChoiceRow
+                  key={sale.id}
+                  role="radio"
+                  title={standingLines(sale).map(describeLine).join(", ")}
+                  detail={allowed ? t(`orders.status.${sale.status}`) : t("refusal.needs_manager")}
+                  checked={false}
+                  disabled={!allowed}
+                  onPress={() => choose(sale)}
+                />
+              );
+            })}
+          {lines.map(({ name, qty, most }, index) => (
+            <ListRow
+              key={index}
+              title={name}
+              trailing={
+                <Stepper
+                  label={name}
+                  value={qty}
+                  min={0}
+                  max={most}
+                  onChange={(next) =>
+                    setQuantities(quantities.map((other, at) => (at === index ? next : other)))
+                  }
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </ReasonSheet>
+  );
+}

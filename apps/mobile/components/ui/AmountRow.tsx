@@ -1,0 +1,38 @@
+import { useMoney } from "@/hooks/useFormat";
+import { Column, Row } from "./Layout";
+import { Text, type Ink } from "./Text";
+
+interface Props {
+  label: string;
+  detail?: string;
+  cents: number;
+  total?: boolean;
+  ink?: Ink;
+}
+
+/** One line of a bill. */
+export function AmountRow({ label, detail, cents, total, ink }: Props) {
+  const amount = useMoney().exact(cents);
+  return (
+    <Row
+      gap="md"
+      accessible
+      role="group"
+      aria-label={[label, amount, detail].filter(Boolean).join(", ")}
+    >
+      <Column fill>
+        <Text variant={total ? "row" : "body"} ink={total ? "text" : "copy"}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="meta" ink="secondary">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      <Text variant={total ? "money" : "row"} ink={ink}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Booking } from "@banquette/domain/model/booking";
+import type { PaymentMethod } from "@banquette/domain/model/payment";
+import { splitEvenly } from "@banquette/domain/money";
+import { amountDue } from "@banquette/domain/service/ledger";
+import { changeFor } from "@banquette/domain/service/recordPayment";
+import { typedPayment } from "@banquette/domain/service/typedPayment";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { haptics } from "@/lib/device/haptics";
+import { useAct } from "./useAct";
+import { useApp } from "./useApp";
+import { useMoney } from "./useFormat";
+import { useGoBack } from "./useGoBack";
+import { useZodForm } from "./useZodForm";
+
+const BLANK = { amountCents: "", tipCents: "", receivedCents: "" };
+const typedCharge = typedPayment.omit({ receivedCents: true });
+
+/** One payment at a time, until the bill is settled. */
+export function useCheckout(booking: Booking) {
+  const { t } = useTranslation();
+  const { toast } = useApp();
+  const money = useMoney();
+  const goBack = useGoBack(`/staff/table/${booking.id}`);
+  const request = useAct("recordPayment");
+  const { control, handleSubmit, reset, setValue } = useZodForm(typedPayment, BLANK);
+  const [method, setMethod] = useState<PaymentMethod | null>(null);
+  const [people, setPeople] = useState(1);
+  const dueCents = amountDue(booking);
+  const typed = useWatch({ control });
+  const payment = typedPayment.safeParse(typed).data;
+  const charge = typedCharge.safeParse(typed).data;
+
+  // Filled in at the tap and then left alone: an order arriving later is not on the card slip.
+  const fillShareOf = (payers: number) =>
+    setValue("amountCents", money.typed(splitEvenly(dueCents, payers)[0] ?? 0), {
+      shouldValidate: true,
+    });
+
+  const confirm = handleSubmit(async (fields) => {
+    const result = method && (await request.send({ ...fields, method, bookingId: booking.id }));
+    if (!method || !result?.ok) return;
+    const changeCents = changeFor({ ...fields, method });
+    const summary = [
+      t(`sync.action.${method}`, { amount: money.exact(fields.amountCents) }),
+      !!changeCents && t("checkout.giveBack", { amount: money.exact(changeCents) }),
+      result.pending && t("sync.pending"),
+    ];
+    haptics.good();
+    toast.show(changeCents ? "info" : "good", summary.filter(Boolean).join(" · "));
+    reset(BLANK);
+    setMethod(null);
+    setPeople(Math.max(1, people - 1));
+    if (fields.amountCents >= dueCents) goBack();
+  });
+
+  return {
+    control,
+    request,
+    method,
+    people,
+    dueCents,
+    /** The amount and the tip together, once both can be read. */
+    owedCents: charge && charge.amountCents + charge.tipCents,
+    changeCents: payment && method ? changeFor({ ...payment, method }) : null,
+    confirm,
+    chooseMethod(next: PaymentMethod) {
+      request.clearError();
+      setMethod(next);
+      setValue("receivedCents", "");
+      fillShareOf(people);
+    },
+    splitBetween(payers: number) {
+      setPeople(payers);
+      fillShareOf(payers);
+    },
+    receive: (cents: number) =>
+      setValue("receivedCents", money.typed(cents), { shouldValidate: true }),
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;
