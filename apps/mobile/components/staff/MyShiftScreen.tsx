@@ -1,7 +1,9 @@
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "@/hooks/useProfile";
 import { useVenue } from "@/hooks/useVenue";
+import { EndShiftSheet } from "../cashUp/EndShiftSheet";
 import { PersonHeading } from "../profile/PersonHeading";
 import { ListRow, RowGroup } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
@@ -14,6 +16,7 @@ export function MyShiftScreen() {
   const router = useRouter();
   const { data: profile } = useProfile();
   const { data: venue } = useVenue();
+  const [ending, setEnding] = useState(false);
 
   return (
     <Screen title={t("staff.tabs.more")} header={<StaffHeader />}>
@@ -32,9 +35,11 @@ export function MyShiftScreen() {
             title={t("shift.change")}
             onPress={() => router.push("/staff/shift")}
           />
+          <ListRow icon="calculator" title={t("cashUp.end")} onPress={() => setEnding(true)} />
         </RowGroup>
         <AccountRows />
       </ScrollBody>
+      {ending && <EndShiftSheet onClose={() => setEnding(false)} />}
     </Screen>
   );
 }

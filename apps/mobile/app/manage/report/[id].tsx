@@ -1,0 +1,1 @@
+export { EventReportScreen as default } from "@/components/report/ReportScreen";

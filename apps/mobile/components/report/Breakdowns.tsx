@@ -1,0 +1,88 @@
+import type { Booking } from "@banquette/domain/model/booking";
+import type { NightReport } from "@banquette/domain/report/nightReport";
+import { amountDue } from "@banquette/domain/service/ledger";
+import { useTranslation } from "react-i18next";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useVenue } from "@/hooks/useVenue";
+import { describeLine } from "../orders/OrderCard";
+import { AmountRow } from "../ui/AmountRow";
+import { Column } from "../ui/Layout";
+import { ProgressBar } from "../ui/ProgressBar";
+import { ReportSection } from "./ReportSection";
+
+interface Props {
+  report: NightReport;
+}
+
+const nameOf = ({ tableLabel, guestName }: Booking) =>
+  [tableLabel, guestName].filter(Boolean).join(" · ");
+
+export function TopItems({ report }: Props) {
+  const { t } = useTranslation();
+  return (
+    <ReportSection
+      label={t("report.topItems")}
+      items={report.items}
+      renderItem={(item) => <AmountRow label={describeLine(item)} cents={item.totalCents} />}
+    />
+  );
+}
+
+export function OpenBills({ report }: Props) {
+  const { t } = useTranslation();
+  return (
+    <ReportSection
+      label={t("report.openBills")}
+      items={report.openBills}
+      renderItem={(booking) => (
+        <AmountRow
+          label={nameOf(booking)}
+          detail={t(amountDue(booking) < 0 ? "checkout.owedBack" : "checkout.due")}
+          cents={amountDue(booking)}
+          ink="caution"
+        />
+      )}
+    />
+  );
+}
+
+export function SpendByTable({ report }: Props) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  return (
+    <ReportSection
+      label={t("report.tables")}
+      items={report.tables}
+      renderItem={(booking) => (
+        <Column gap="xs">
+          <AmountRow
+            label={nameOf(booking)}
+            detail={t("plan.minimumOf", { amount: money.short(booking.minSpendCents) })}
+            cents={booking.spendCents}
+          />
+          {booking.minSpendCents > 0 && (
+            <ProgressBar share={booking.spendCents / booking.minSpendCents} />
+          )}
+        </Column>
+      )}
+    />
+  );
+}
+
+export function Corrections({ report }: Props) {
+  const { t } = useTranslation();
+  const time = useVenueTime(useVenue().data);
+  return (
+    <ReportSection
+      label={t("report.corrections")}
+      items={report.corrections}
+      renderItem={({ kind, tableLabel, amountCents, createdAt, nickname, reason }) => (
+        <AmountRow
+          label={`${t(`report.correction.${kind}`)} · ${tableLabel}`}
+          detail={`${time.time(createdAt)} · ${nickname} · ${reason}`}
+          cents={amountCents}
+        />
+      )}
+    />
+  );
+}

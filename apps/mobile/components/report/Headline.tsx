@@ -1,0 +1,48 @@
+import type { NightReport } from "@banquette/domain/report/nightReport";
+import { useTranslation } from "react-i18next";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useVenue } from "@/hooks/useVenue";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+/** Past this many characters, the largest type would not fit a small phone. */
+const LONGEST_FIGURE = 8;
+
+export function Headline({
+  report: { event, totals, entered, booked, noShows },
+}: {
+  report: NightReport;
+}) {
+  const { t } = useTranslation();
+  const time = useVenueTime(useVenue().data);
+  const net = useMoney().short(totals.netCents);
+  return (
+    <Column gap="md">
+      <Column>
+        <Text variant="label" ink="secondary">
+          {t("report.net")}
+        </Text>
+        <Text variant={net.length > LONGEST_FIGURE ? "page" : "figure"} allowFontScaling={false}>
+          {net}
+        </Text>
+        <Text ink="secondary">{`${event.title} · ${time.longDay(event.startsAt)}`}</Text>
+      </Column>
+      <Row gap="md" align="stretch">
+        <Tile label={t("report.entered")} value={`${entered} / ${booked}`} />
+        <Tile label={t("report.noShows")} value={String(noShows)} />
+      </Row>
+    </Column>
+  );
+}
+
+function Tile({ label, value }: { label: string; value: string }) {
+  return (
+    <Card accessible role="group" aria-label={`${label}, ${value}`} style={{ flex: 1 }}>
+      <Text variant="money">{value}</Text>
+      <Text variant="label" ink="secondary">
+        {label}
+      </Text>
+    </Card>
+  );
+}
