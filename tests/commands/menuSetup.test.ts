@@ -105,6 +105,17 @@ test("items move within their section, and sections within their tab", async () 
   expect(await centralBar()).toEqual(["Rosé 85", "Stout 8", "Lager 8"]);
 });
 
+test("a section keeps its rank as items join it, leave it and rename it", async () => {
+  const { manager, importOf, centralBar, lager, rose } = await setUp();
+  await manager.does(
+    "saveMenuItems",
+    await importOf("section;name;price\nSofts;Cola;7\nBeer;Stout;9"),
+  );
+  await manager.does("saveMenuItems", edit(lager, { section: "Softs" }));
+  await manager.does("saveMenuItems", edit(rose, { section: "By the glass" }));
+  expect(await centralBar()).toEqual(["Stout 9", "Rosé 85", "Cola 7", "Lager 8"]);
+});
+
 test("only the venue's own manager changes its menu", async () => {
   const { club, lager } = await setUp();
   const [rival, bar] = [(await setUp()).manager, await club.staff("bar")];

@@ -8,6 +8,7 @@ import { withPrice } from "../../menu/prices";
 import type { MenuItem } from "../../model/menuItem";
 import { editOf, mergeEdit } from "../mergeEdit";
 import { fieldsOf, itemFields, itemKey, type ItemFields } from "./fields";
+import { positioner } from "./positioner";
 
 const changeSchema = z.object({ menuItemId: documentId.nullish(), ...editOf(itemFields) });
 
@@ -37,13 +38,13 @@ export const saveMenuItems = defineCommand({
     const [archivedByKey, listedByKey] = [byKey(archived), byKey(listed)];
     const menu = new Map(listed.map((item) => [item.id, item]));
     const saved = new Map<string, MenuItem>();
-    let lastPosition = Math.max(-1, ...listed.map(({ position }) => position));
+    const positionIn = positioner(listed);
 
     // A removed item that comes back keeps its id, so its sales stay under one line.
-    const added = (fields: ItemFields): MenuItem => {
+    const added = (fields: ItemFields) => {
       const earlier = archivedByKey.get(itemKey(fields));
       const item = earlier ?? { ...fields, id: newId(), venueId, pastPrices: [] };
-      return { ...item, archived: false, position: ++lastPosition };
+      return { ...item, archived: false };
     };
 
     for (const change of changes) {
@@ -55,7 +56,8 @@ export const saveMenuItems = defineCommand({
       if (!fields) return refuse(menuItemId ? "edited_elsewhere" : "item_exists");
 
       const { priceCents, ...rest } = fields;
-      const item = withPrice({ ...(current ?? added(after)), ...rest }, priceCents, now);
+      const position = positionIn(fields, current);
+      const item = withPrice({ ...(current ?? added(after)), ...rest, position }, priceCents, now);
       if (saved.has(item.id)) return refuse("item_exists");
       saved.set(item.id, item);
       menu.set(item.id, item);
