@@ -40,7 +40,7 @@ export function PlanEditorScreen() {
 
   const roomTools = load.data && (
     <RoomTools
-      tables={editor.tables}
+      pieces={pieces}
       onAddTable={() => setForm({ of: "table" })}
       onAddArea={() => setForm({ of: "area" })}
     />

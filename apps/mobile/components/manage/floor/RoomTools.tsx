@@ -1,4 +1,4 @@
-import type { Table } from "@banquette/domain/model/floor";
+import { isTable, type Piece } from "@banquette/domain/model/floor";
 import { sumBy } from "es-toolkit/math";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,22 +8,25 @@ import { Column, Row } from "../../ui/Layout";
 import { Text } from "../../ui/Text";
 
 interface Props {
-  tables: Table[];
+  pieces: Piece[];
   onAddTable: () => void;
   onAddArea: () => void;
 }
 
-export function RoomTools({ tables, onAddTable, onAddArea }: Props) {
+export function RoomTools({ pieces, onAddTable, onAddArea }: Props) {
   const { t } = useTranslation();
+  const tables = pieces.filter(isTable);
   const seats = t("plan.seats", { count: sumBy(tables, (table) => table.seats) });
   return (
     <Column gap="sm">
-      <Column justify="center" style={styles.summary}>
-        <Text variant="section">{`${t("planEditor.tables", { count: tables.length })} · ${seats}`}</Text>
-        <Text variant="meta" ink="secondary">
-          {t("planEditor.hint")}
-        </Text>
-      </Column>
+      {pieces.length > 0 && (
+        <Column justify="center" style={styles.summary}>
+          <Text variant="section">{`${t("planEditor.tables", { count: tables.length })} · ${seats}`}</Text>
+          <Text variant="meta" ink="secondary">
+            {t("planEditor.hint")}
+          </Text>
+        </Column>
+      )}
       <Row>
         <Button fill variant="secondary" label={t("planEditor.addArea")} onPress={onAddArea} />
         <Button fill icon="add" label={t("planEditor.addTable")} onPress={onAddTable} />

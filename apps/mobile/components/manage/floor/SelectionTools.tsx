@@ -45,7 +45,7 @@ export function SelectionTools({ piece, editor, onEdit }: Props) {
             {spoken}
           </Text>
         </Column>
-        <IconButton variant="accent" icon="pencil" label={t("planEditor.edit")} onPress={onEdit} />
+        <IconButton variant="accent" icon="create" label={t("planEditor.edit")} onPress={onEdit} />
         <IconButton icon="checkmark" label={t("common.done")} onPress={() => editor.select(null)} />
       </Row>
       <Row justify="space-between" style={styles.tight}>

@@ -63,13 +63,14 @@ export function freeSpot(size: Pick<Box, "width" | "height">, pieces: Piece[], a
   const firstX = onGrid(room.left + SPARE_FLOOR + size.width / 2 + AISLE);
   const lastX = Math.max(firstX, room.left + room.width - SPARE_FLOOR - size.width / 2);
   const firstY = after?.y ?? onGrid(room.top + SPARE_FLOOR + size.height / 2 + AISLE);
+  const columns = range(Math.floor((lastX - firstX) / GRID) + 1).map((n) => firstX + n * GRID);
 
   for (let y = firstY; ; y = onGrid(y + GRID)) {
     const row = { ...room, top: y - size.height / 2, height: size.height };
     const inRow = boxes.filter((box) => overlap(box, row, AISLE));
-    const x = range(y === after?.y ? onGrid(after.x) : firstX, lastX + AISLE, GRID).find(
-      (x) => !inRow.some((box) => overlap(box, boxOf({ ...size, x, y }), AISLE)),
-    );
+    const x = columns
+      .filter((x) => y !== after?.y || x > after.x)
+      .find((x) => !inRow.some((box) => overlap(box, boxOf({ ...size, x, y }), AISLE)));
     if (x !== undefined) return { x, y };
   }
 }

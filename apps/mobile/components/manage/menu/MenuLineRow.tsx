@@ -39,7 +39,7 @@ export function MenuLineRow({ line, reordering, onEdit }: Props) {
           <MoveButtons key={id} line={line} name={name} />
         ) : (
           <IconButton
-            icon="pencil"
+            icon="create"
             label={t("menuEditor.edit", { name })}
             onPress={() => onEdit(line)}
           />

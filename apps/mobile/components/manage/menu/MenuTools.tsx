@@ -5,10 +5,11 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useLanguage } from "@/hooks/useFormat";
-import { useSidePanel } from "@/hooks/useSidePanel";
 import { shareFile } from "@/lib/device/shareFile";
 import { Button } from "../../ui/Button";
-import { Column, Row } from "../../ui/Layout";
+import { Row } from "../../ui/Layout";
+
+const LOOK = { variant: "secondary", compact: true, fill: true } as const;
 
 interface Props {
   menu: MenuItem[];
@@ -22,9 +23,6 @@ export function MenuTools({ menu, tab, onReorder }: Props) {
   const { toast } = useApp();
   const language = useLanguage();
   const decimalMark = useLocales()[0].decimalSeparator === "," ? "," : ".";
-  const stacked = useSidePanel();
-  const Group = stacked ? Column : Row;
-  const look = { variant: "secondary", compact: !stacked, fill: !stacked } as const;
 
   const exportMenu = () =>
     shareFile({
@@ -34,27 +32,27 @@ export function MenuTools({ menu, tab, onReorder }: Props) {
     }).catch(() => toast.show("bad", t("menuEditor.exportFailed")));
 
   return (
-    <Group gap="sm">
+    <Row>
       <Button
-        {...look}
+        {...LOOK}
         icon="download"
         label={t("menuEditor.import")}
         onPress={() => router.push(`/manage/menu/import?tab=${tab}`)}
       />
       <Button
-        {...look}
+        {...LOOK}
         icon="share"
         label={t("menuEditor.export")}
         disabled={menu.length === 0}
         onPress={exportMenu}
       />
       <Button
-        {...look}
+        {...LOOK}
         icon="swap-vertical"
         label={t("menuEditor.reorder")}
         disabled={menu.length < 2}
         onPress={onReorder}
       />
-    </Group>
+    </Row>
   );
 }

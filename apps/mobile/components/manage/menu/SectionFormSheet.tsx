@@ -7,7 +7,7 @@ import {
 } from "@banquette/domain/setup/menu/fields";
 import { removeMenuItems } from "@banquette/domain/setup/menu/removeMenuItems";
 import { changeOf, saveMenuItems } from "@banquette/domain/setup/menu/saveMenuItems";
-import { partition } from "es-toolkit/array";
+import { partition, sortBy } from "es-toolkit/array";
 import { useState } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -31,7 +31,7 @@ export function SectionFormSheet({ place: { tab, section }, menu, onSaved, onClo
   const saving = useCommand(saveMenuItems);
   const removal = useCommand(removeMenuItems);
   const [[items, others]] = useState(() =>
-    partition(menu, (item) => item.tab === tab && item.section === section),
+    partition(sortBy(menu, ["position"]), (item) => item.tab === tab && item.section === section),
   );
   const { control, handleSubmit } = useZodForm(sectionFields, { tab, section });
   const { isDirty } = useFormState({ control });
