@@ -1,7 +1,5 @@
 // Stand-ins for the native halves of libraries. Notifee's own JavaScript runs, with its checks.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-// Expo installs its globals now, so that it does not replace one that a test has mocked.
-import "expo";
 import { NativeModules } from "react-native";
 import { notifications } from "./notifications";
 
@@ -20,7 +18,11 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock("expo-haptics");
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
