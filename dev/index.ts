@@ -3,6 +3,7 @@ import { start } from "@banquette/mobile/start";
 import { deviceServices } from "@/lib/device/services";
 import { createBackend } from "@/lib/firebase/backend";
 import { passServerOf } from "@/lib/firebase/passServer";
+import { createMediaStore } from "@/lib/mediaStore";
 import { PORTS, PROJECT_ID } from "./addresses";
 import { connectToEmulators } from "./device/emulators";
 import { linkedServicesOrStandIns } from "./device/expoGo";
@@ -15,6 +16,7 @@ import { DevPanel } from "./panel/DevPanel";
 const services = deviceServices();
 const client = connectToEmulators(stackHost, deviceName);
 const functionsUrl = `http://${stackHost}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
+const uploads = createMediaStore(functionsUrl);
 
 start({
   ...services,
@@ -22,6 +24,6 @@ start({
   storage: deviceName ? storageOfDevice(services.storage, deviceName) : services.storage,
   backend: createBackend(client),
   push: fakePush,
-  media: demoMedia,
+  media: { urlFor: (key) => demoMedia.urlFor(uploads.urlFor(key)) },
   Overlay: DevPanel,
 });

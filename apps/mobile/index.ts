@@ -4,6 +4,7 @@ import { deviceServices } from "@/lib/device/services";
 import { createBackend } from "@/lib/firebase/backend";
 import { createFirebaseClient } from "@/lib/firebase/client";
 import { passServerOf } from "@/lib/firebase/passServer";
+import { createMediaStore } from "@/lib/mediaStore";
 import { start, startUnconfigured } from "./start";
 
 // Expo inlines a variable only where its name is written out.
@@ -23,7 +24,7 @@ if (projectId && apiKey) {
     backend: createBackend(client),
     // There is no push vendor: reminders are local, and notices come in the app and by email.
     push: { register: () => Promise.resolve(null), onReceive: () => () => {} },
-    media: { urlFor: (url) => url },
+    media: createMediaStore(functionsUrl),
   });
 } else {
   startUnconfigured(Object.entries(settings).flatMap(([name, value]) => (value ? [] : [name])));
