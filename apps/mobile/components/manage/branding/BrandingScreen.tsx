@@ -69,10 +69,6 @@ export function BrandingScreen({ venue }: { venue: Venue }) {
               tone="caution"
               text={typed.timezone !== before.timezone && t("timeZone.changed")}
             />
-          </>
-        }
-        second={
-          <>
             <Controller
               control={control}
               name="logoUrl"
@@ -88,6 +84,10 @@ export function BrandingScreen({ venue }: { venue: Venue }) {
                 />
               )}
             />
+          </>
+        }
+        second={
+          <>
             <BrandPreview typed={typed} saved={before} />
             <ColorField control={control} name="primaryColor" />
             <ColorField control={control} name="accentColor" />

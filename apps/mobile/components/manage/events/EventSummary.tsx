@@ -11,6 +11,7 @@ import { Column, Row } from "../../ui/Layout";
 import { Picture } from "../../ui/Picture";
 import { Text } from "../../ui/Text";
 import { EventStatusTag } from "./EventStatusTag";
+import { otherYear } from "./otherYear";
 
 interface Props extends EventAtVenue {
   bookings: Booking[] | undefined;
@@ -35,7 +36,7 @@ export function EventSummary({ event, venue, bookings, now }: Props) {
           {event.title}
         </Text>
         <Text ink="copy">
-          {time.longDay(event.startsAt)} · {time.hours(event)}
+          {time.longDay(event.startsAt) + otherYear({ event, venue }, now)} · {time.hours(event)}
         </Text>
       </Column>
       <Row>

@@ -10,6 +10,7 @@ import { Picture } from "../../ui/Picture";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
 import { EventStatusTag } from "./EventStatusTag";
+import { otherYear } from "./otherYear";
 
 export function ProgrammeRow({ event, venue, now }: EventAtVenue & { now: number }) {
   const router = useRouter();
@@ -31,7 +32,7 @@ export function ProgrammeRow({ event, venue, now }: EventAtVenue & { now: number
           {event.title}
         </Text>
         <Text variant="meta" ink="secondary">
-          {time.day(event.startsAt)} · {time.hours(event)}
+          {time.day(event.startsAt) + otherYear({ event, venue }, now)} · {time.hours(event)}
         </Text>
         <EventStatusTag event={event} now={now} />
       </Column>

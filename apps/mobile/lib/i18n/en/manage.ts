@@ -107,8 +107,8 @@ export const manage = {
     passwordHint: "We made one up. Keep it, or type another.",
     roles: "Roles they may work",
     role: {
-      door: "Scans passes and keeps the guest list",
-      waiter: "Answers calls, takes orders and payment",
+      door: "Scans passes, counts entries",
+      waiter: "Takes calls, orders and payment",
       bar: "Prepares orders",
       manager: "Every role, plus set-up and reports",
     },
