@@ -47,9 +47,9 @@ export function NoticeCard({ notice, venue, onPress }: Props) {
           </Column>
           {isUnread && <Tag tone="solid" label={t("notices.unread")} />}
         </Row>
+        <Text variant="strongMeta">{notice.eventTitle}</Text>
         <Text ink={isUnread ? "copy" : "secondary"}>
           {t(`notices.kinds.${notice.kind}.text`, {
-            event: notice.eventTitle,
             table: notice.tableLabel,
             start: when(notice.startsAt),
           })}

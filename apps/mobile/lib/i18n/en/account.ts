@@ -13,23 +13,23 @@ export const account = {
     kinds: {
       booking_confirmed: {
         title: "Table booked",
-        text: "You booked table {{table}} for {{event}}, {{start}}.",
+        text: "For {{start}}, you booked table {{table}}.",
       },
       event_moved: {
         title: "New start time",
-        text: "{{event}} was moved to {{start}}, along with your booking of table {{table}}.",
+        text: "The night was moved to {{start}}, along with your booking of table {{table}}.",
       },
       event_cancelled: {
         title: "Event cancelled",
-        text: "{{event}}, {{start}}, is off. Your booking of table {{table}} is cancelled with it.",
+        text: "The night of {{start}} is off. Your booking of table {{table}} is cancelled with it.",
       },
       cancelled_by_venue: {
         title: "Booking cancelled",
-        text: "The venue cancelled your booking of table {{table}} for {{event}}, {{start}}.",
+        text: "The venue cancelled your booking for {{start}}, at table {{table}}.",
       },
       no_show: {
         title: "Table released",
-        text: "Your party hadn’t arrived for {{event}}, {{start}}, so the venue released table {{table}}.",
+        text: "Your party hadn’t arrived for {{start}}, so the venue released table {{table}}.",
       },
     },
   },
