@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from "@/components/notices/NoticesScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ NoticesScreen }) => <NoticesScreen />);

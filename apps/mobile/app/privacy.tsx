@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from "@/components/privacy/PrivacyScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ PrivacyScreen }) => <PrivacyScreen />);

@@ -1,1 +1,3 @@
-export { GuestSignInScreen as default } from "@/components/signIn/GuestSignInScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ GuestSignInScreen }) => <GuestSignInScreen />);

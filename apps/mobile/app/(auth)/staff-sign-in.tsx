@@ -1,1 +1,3 @@
-export { StaffSignInScreen as default } from "@/components/signIn/StaffSignInScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StaffSignInScreen }) => <StaffSignInScreen />);

@@ -1,1 +1,3 @@
-export { MenuScreen as default } from "@/components/menu/MenuScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ MenuScreen }) => <MenuScreen />);

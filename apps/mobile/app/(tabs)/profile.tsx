@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@/components/profile/ProfileScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ ProfileScreen }) => <ProfileScreen />);

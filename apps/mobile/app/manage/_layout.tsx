@@ -1,1 +1,3 @@
-export { ManageLayout as default } from "@/components/manage/ManageLayout";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ ManageLayout }) => <ManageLayout />);

@@ -1,6 +1,3 @@
-import { BrandingScreen } from "@/components/manage/branding/BrandingScreen";
-import { WithVenue } from "@/components/manage/WithVenue";
+import { deferred } from "@/components/shell/deferred";
 
-export default function BrandingRoute() {
-  return <WithVenue screen={BrandingScreen} />;
-}
+export default deferred(({ BrandingScreen, WithVenue }) => <WithVenue screen={BrandingScreen} />);

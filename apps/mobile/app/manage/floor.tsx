@@ -1,1 +1,3 @@
-export { PlanEditorScreen as default } from "@/components/manage/floor/PlanEditorScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ PlanEditorScreen }) => <PlanEditorScreen />);

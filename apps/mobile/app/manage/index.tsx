@@ -1,6 +1,5 @@
-import { ManageHomeScreen } from "@/components/manage/home/ManageHomeScreen";
-import { WithVenue } from "@/components/manage/WithVenue";
+import { deferred } from "@/components/shell/deferred";
 
-export default function ManageHomeRoute() {
-  return <WithVenue screen={ManageHomeScreen} />;
-}
+export default deferred(({ ManageHomeScreen, WithVenue }) => (
+  <WithVenue screen={ManageHomeScreen} />
+));

@@ -1,6 +1,3 @@
-import { TeamScreen } from "@/components/manage/team/TeamScreen";
-import { WithVenue } from "@/components/manage/WithVenue";
+import { deferred } from "@/components/shell/deferred";
 
-export default function TeamRoute() {
-  return <WithVenue screen={TeamScreen} />;
-}
+export default deferred(({ TeamScreen, WithVenue }) => <WithVenue screen={TeamScreen} />);

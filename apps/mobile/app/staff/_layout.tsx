@@ -1,1 +1,3 @@
-export { StaffLayout as default } from "@/components/staff/StaffLayout";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StaffLayout }) => <StaffLayout />);

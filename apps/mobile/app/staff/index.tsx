@@ -1,1 +1,3 @@
-export { StaffHome as default } from "@/components/staff/StaffHome";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StaffHome }) => <StaffHome />);

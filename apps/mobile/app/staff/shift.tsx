@@ -1,1 +1,3 @@
-export { StartShiftScreen as default } from "@/components/staff/StartShiftScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StartShiftScreen }) => <StartShiftScreen />);

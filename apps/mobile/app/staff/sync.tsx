@@ -1,1 +1,3 @@
-export { SyncScreen as default } from "@/components/sync/SyncScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ SyncScreen }) => <SyncScreen />);

@@ -1,12 +1,16 @@
 import { guestMayCancel } from "@banquette/domain/booking/cancelBooking";
 import type { Pass } from "@banquette/domain/booking/pass";
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/useNow";
+import { deferred, type Screens } from "../shell/deferred";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
-import { EditPartySheet } from "./EditPartySheet";
 import { SharePassButton } from "./SharePassButton";
+
+const EditPartySheet = deferred((screens, props: ComponentProps<Screens["EditPartySheet"]>) => (
+  <screens.EditPartySheet {...props} />
+));
 
 export function PassActions({ pass }: { pass: Pass }) {
   const { t } = useTranslation();

@@ -1,26 +1,19 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { isSwipe, SIGNS, type SwipeProps } from "./swipeRule";
 
 /** Less than a scroll view needs, so that the swipe takes the touch first. */
 const CLAIM_DISTANCE = 6;
-const SWIPE_DISTANCE = 24;
 
-interface Props {
-  direction: "up" | "down";
-  onSwipe: () => void;
-  children: ReactNode;
-}
-
-export function Swipe({ direction, onSwipe, children }: Props) {
-  const sign = direction === "up" ? -1 : 1;
+export function Swipe({ direction, onSwipe, children }: SwipeProps) {
+  const sign = SIGNS[direction];
   const swipe = Gesture.Pan()
     .withTestId(`swipe-${direction}`)
     .runOnJS(true)
     .activeOffsetY(sign * CLAIM_DISTANCE)
     .failOffsetY(-sign * CLAIM_DISTANCE)
     .onEnd(({ translationY }, completed) => {
-      if (completed && sign * translationY > SWIPE_DISTANCE) onSwipe();
+      if (completed && isSwipe(direction, translationY)) onSwipe();
     });
 
   return (

@@ -5,6 +5,7 @@ import { useVenue } from "@/hooks/useVenue";
 import { colors } from "@/lib/design/tokens";
 import { AppFrame } from "../ui/AppFrame";
 import { VenueTheme } from "../ui/VenueTheme";
+import { PrefetchScreens } from "./deferred";
 import { GuestBackground } from "./GuestBackground";
 import { ScreenUsage } from "./ScreenUsage";
 import { ToastHost } from "./ToastHost";
@@ -28,6 +29,7 @@ export function RootLayout() {
           <ToastHost />
           {Overlay && <Overlay />}
         </AppFrame>
+        <PrefetchScreens />
         <ScreenUsage />
         {account && !account.staff && <GuestBackground />}
       </VenueTheme>

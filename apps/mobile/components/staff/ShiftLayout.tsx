@@ -1,9 +1,14 @@
+import { mayActAs } from "@banquette/domain/model/profile";
 import { Redirect, Stack } from "expo-router";
+import { useProfile } from "@/hooks/useProfile";
 import { NightContext, useCurrentNight } from "@/hooks/useStaff";
 
 export function ShiftLayout() {
   const night = useCurrentNight();
-  if (!night) return <Redirect href="/staff/shift" />;
+  const { data: profile } = useProfile();
+  // A manager can take a role away in the middle of a shift.
+  if (!night || (profile && !mayActAs(profile, night.shift.role)))
+    return <Redirect href="/staff/shift" />;
   return (
     <NightContext value={night}>
       <Stack screenOptions={{ headerShown: false }} />

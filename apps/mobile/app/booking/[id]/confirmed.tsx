@@ -1,6 +1,5 @@
-import { BookingConfirmedScreen } from "@/components/booking/BookingConfirmedScreen";
-import { WithPass } from "@/components/booking/WithPass";
+import { deferred } from "@/components/shell/deferred";
 
-export default function ConfirmedRoute() {
-  return <WithPass screen={BookingConfirmedScreen} />;
-}
+export default deferred(({ BookingConfirmedScreen, WithPass }) => (
+  <WithPass screen={BookingConfirmedScreen} />
+));

@@ -1,6 +1,3 @@
-import { GuestOrderScreen } from "@/components/service/GuestOrderScreen";
-import { WithPass } from "@/components/booking/WithPass";
+import { deferred } from "@/components/shell/deferred";
 
-export default function GuestOrderRoute() {
-  return <WithPass screen={GuestOrderScreen} />;
-}
+export default deferred(({ GuestOrderScreen, WithPass }) => <WithPass screen={GuestOrderScreen} />);

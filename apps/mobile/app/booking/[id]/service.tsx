@@ -1,6 +1,5 @@
-import { TableServiceScreen } from "@/components/service/TableServiceScreen";
-import { WithPass } from "@/components/booking/WithPass";
+import { deferred } from "@/components/shell/deferred";
 
-export default function TableServiceRoute() {
-  return <WithPass screen={TableServiceScreen} />;
-}
+export default deferred(({ TableServiceScreen, WithPass }) => (
+  <WithPass screen={TableServiceScreen} />
+));

@@ -1,6 +1,5 @@
-import { EventDetailScreen } from "@/components/events/EventDetailScreen";
-import { WithEvent } from "@/components/events/WithEvent";
+import { deferred } from "@/components/shell/deferred";
 
-export default function EventRoute() {
-  return <WithEvent screen={EventDetailScreen} />;
-}
+export default deferred(({ EventDetailScreen, WithEvent }) => (
+  <WithEvent screen={EventDetailScreen} />
+));

@@ -1,6 +1,3 @@
-import { FloorPlanScreen } from "@/components/booking/FloorPlanScreen";
-import { WithEvent } from "@/components/events/WithEvent";
+import { deferred } from "@/components/shell/deferred";
 
-export default function TablesRoute() {
-  return <WithEvent screen={FloorPlanScreen} />;
-}
+export default deferred(({ FloorPlanScreen, WithEvent }) => <WithEvent screen={FloorPlanScreen} />);

@@ -1,6 +1,3 @@
-import { ProgrammeScreen } from "@/components/manage/events/ProgrammeScreen";
-import { WithVenue } from "@/components/manage/WithVenue";
+import { deferred } from "@/components/shell/deferred";
 
-export default function ProgrammeRoute() {
-  return <WithVenue screen={ProgrammeScreen} />;
-}
+export default deferred(({ ProgrammeScreen, WithVenue }) => <WithVenue screen={ProgrammeScreen} />);

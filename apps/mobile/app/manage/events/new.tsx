@@ -1,6 +1,3 @@
-import { NewEventScreen } from "@/components/manage/events/NewEventScreen";
-import { WithVenue } from "@/components/manage/WithVenue";
+import { deferred } from "@/components/shell/deferred";
 
-export default function NewEventRoute() {
-  return <WithVenue screen={NewEventScreen} />;
-}
+export default deferred(({ NewEventScreen, WithVenue }) => <WithVenue screen={NewEventScreen} />);

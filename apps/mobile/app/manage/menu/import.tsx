@@ -1,1 +1,3 @@
-export { MenuImportScreen as default } from "@/components/manage/menu/MenuImportScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ MenuImportScreen }) => <MenuImportScreen />);

@@ -1,1 +1,3 @@
-export { MenuEditorScreen as default } from "@/components/manage/menu/MenuEditorScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ MenuEditorScreen }) => <MenuEditorScreen />);

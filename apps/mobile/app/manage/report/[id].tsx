@@ -1,1 +1,3 @@
-export { EventReportScreen as default } from "@/components/report/ReportScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ EventReportScreen }) => <EventReportScreen />);

@@ -1,1 +1,3 @@
-export { ShiftLayout as default } from "@/components/staff/ShiftLayout";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ ShiftLayout }) => <ShiftLayout />);

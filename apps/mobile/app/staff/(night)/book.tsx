@@ -1,1 +1,3 @@
-export { WalkInScreen as default } from "@/components/walkIn/WalkInScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ WalkInScreen }) => <WalkInScreen />);

@@ -1,1 +1,3 @@
-export { GuestListScreen as default } from "@/components/door/GuestListScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ GuestListScreen }) => <GuestListScreen />);

@@ -1,1 +1,3 @@
-export { StockScreen as default } from "@/components/bar/StockScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StockScreen }) => <StockScreen />);

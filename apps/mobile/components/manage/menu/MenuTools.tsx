@@ -1,10 +1,9 @@
 import type { MenuItem, MenuTab } from "@banquette/domain/model/menuItem";
 import { writeMenuFile } from "@banquette/domain/setup/menu/writeMenuFile";
-import { useLocales } from "expo-localization";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
-import { useLanguage } from "@/hooks/useFormat";
+import { useLanguage, useMoney } from "@/hooks/useFormat";
 import { shareFile } from "@/lib/device/shareFile";
 import { Button } from "../../ui/Button";
 import { Row } from "../../ui/Layout";
@@ -22,7 +21,7 @@ export function MenuTools({ menu, tab, onReorder }: Props) {
   const router = useRouter();
   const { toast } = useApp();
   const language = useLanguage();
-  const decimalMark = useLocales()[0].decimalSeparator === "," ? "," : ".";
+  const { decimalMark } = useMoney();
 
   const exportMenu = () =>
     shareFile({

@@ -1,6 +1,5 @@
-import { EditEventScreen } from "@/components/manage/events/EditEventScreen";
-import { WithManagedEvent } from "@/components/manage/events/WithManagedEvent";
+import { deferred } from "@/components/shell/deferred";
 
-export default function EditEventRoute() {
-  return <WithManagedEvent screen={EditEventScreen} />;
-}
+export default deferred(({ EditEventScreen, WithManagedEvent }) => (
+  <WithManagedEvent screen={EditEventScreen} />
+));

@@ -1,6 +1,5 @@
-import { ManagedEventScreen } from "@/components/manage/events/ManagedEventScreen";
-import { WithManagedEvent } from "@/components/manage/events/WithManagedEvent";
+import { deferred } from "@/components/shell/deferred";
 
-export default function ManagedEventRoute() {
-  return <WithManagedEvent screen={ManagedEventScreen} />;
-}
+export default deferred(({ ManagedEventScreen, WithManagedEvent }) => (
+  <WithManagedEvent screen={ManagedEventScreen} />
+));

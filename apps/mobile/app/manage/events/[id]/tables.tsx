@@ -1,6 +1,5 @@
-import { EventTablesScreen } from "@/components/manage/events/EventTablesScreen";
-import { WithManagedEvent } from "@/components/manage/events/WithManagedEvent";
+import { deferred } from "@/components/shell/deferred";
 
-export default function EventTablesRoute() {
-  return <WithManagedEvent screen={EventTablesScreen} />;
-}
+export default deferred(({ EventTablesScreen, WithManagedEvent }) => (
+  <WithManagedEvent screen={EventTablesScreen} />
+));

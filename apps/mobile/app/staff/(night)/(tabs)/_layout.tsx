@@ -1,1 +1,3 @@
-export { StaffTabs as default } from "@/components/staff/StaffTabs";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ StaffTabs }) => <StaffTabs />);

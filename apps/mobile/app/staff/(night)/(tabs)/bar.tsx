@@ -1,1 +1,3 @@
-export { BarQueueScreen as default } from "@/components/bar/BarQueueScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ BarQueueScreen }) => <BarQueueScreen />);

@@ -1,1 +1,3 @@
-export { MyShiftScreen as default } from "@/components/staff/MyShiftScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ MyShiftScreen }) => <MyShiftScreen />);

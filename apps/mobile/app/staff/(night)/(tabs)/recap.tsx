@@ -1,1 +1,3 @@
-export { RecapScreen as default } from "@/components/recap/RecapScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ RecapScreen }) => <RecapScreen />);

@@ -1,1 +1,3 @@
-export { ScannerScreen as default } from "@/components/door/ScannerScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ ScannerScreen }) => <ScannerScreen />);

@@ -1,6 +1,3 @@
-import { CheckoutScreen } from "@/components/checkout/CheckoutScreen";
-import { WithBill } from "@/components/tablePanel/WithBill";
+import { deferred } from "@/components/shell/deferred";
 
-export default function CheckoutRoute() {
-  return <WithBill screen={CheckoutScreen} />;
-}
+export default deferred(({ CheckoutScreen, WithBill }) => <WithBill screen={CheckoutScreen} />);

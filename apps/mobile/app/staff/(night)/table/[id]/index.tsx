@@ -1,6 +1,3 @@
-import { TablePanelScreen } from "@/components/tablePanel/TablePanelScreen";
-import { WithBill } from "@/components/tablePanel/WithBill";
+import { deferred } from "@/components/shell/deferred";
 
-export default function TablePanelRoute() {
-  return <WithBill screen={TablePanelScreen} />;
-}
+export default deferred(({ TablePanelScreen, WithBill }) => <WithBill screen={TablePanelScreen} />);

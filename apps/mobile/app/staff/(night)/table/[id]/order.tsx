@@ -1,6 +1,3 @@
-import { AddOrderScreen } from "@/components/tablePanel/AddOrderScreen";
-import { WithBill } from "@/components/tablePanel/WithBill";
+import { deferred } from "@/components/shell/deferred";
 
-export default function AddOrderRoute() {
-  return <WithBill screen={AddOrderScreen} />;
-}
+export default deferred(({ AddOrderScreen, WithBill }) => <WithBill screen={AddOrderScreen} />);
