@@ -1,109 +1,61 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Animated, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
-import { useGlide } from "@/hooks/useMotion";
-import { black, colors, radii, sizes, space, white } from "@/lib/design/tokens";
+import { omit } from "es-toolkit/object";
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from "react";
+import { Modal } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AppFrame } from "./AppFrame";
-import { IconButton } from "./IconButton";
-import { Column, Row } from "./Layout";
-import { Text } from "./Text";
+import { Column } from "./Layout";
+import { SheetPanel, type SheetProps } from "./SheetPanel";
 
-interface Props {
-  title: string;
-  onClose: () => void;
-  /** Stays in view while the content scrolls. */
-  footer?: ReactNode;
-  children: ReactNode;
+type Covers = Record<string, SheetProps>;
+const CoversContext = createContext<Dispatch<SetStateAction<Covers>> | null>(null);
+
+/**
+ * Open for as long as it is rendered. A sheet inside another takes its place in the same modal,
+ * since iOS can leave the screen frozen when two stacked modals close together.
+ */
+export function Sheet(props: SheetProps) {
+  const id = useId();
+  const setCovers = use(CoversContext);
+  useLayoutEffect(
+    () => setCovers?.((covers) => ({ ...covers, [id]: props })),
+    [setCovers, id, props],
+  );
+  useLayoutEffect(() => () => setCovers?.((covers) => omit(covers, [id])), [setCovers, id]);
+  return setCovers ? null : <SheetModal {...props} />;
 }
 
-/** Open for as long as it is rendered. */
-export function Sheet(props: Props) {
+function SheetModal(props: SheetProps) {
+  const [covers, setCovers] = useState<Covers>({});
+  const top = Object.values(covers).at(-1) ?? props;
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
-      aria-label={props.title}
-      onRequestClose={props.onClose}
+      aria-label={top.title}
+      onRequestClose={top.onClose}
     >
       <SafeAreaProvider>
         <AppFrame>
-          <Panel {...props} />
+          <CoversContext value={setCovers}>
+            {Object.entries({ first: props, ...covers }).map(([id, sheet]) => (
+              <Column key={id} fill style={{ display: sheet === top ? "flex" : "none" }}>
+                <SheetPanel {...sheet} />
+              </Column>
+            ))}
+          </CoversContext>
         </AppFrame>
       </SafeAreaProvider>
     </Modal>
   );
 }
-
-function Panel({ title, onClose, footer, children }: Props) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const floats = useWindowDimensions().width > sizes.column + space.huge;
-  const translateY = useGlide(0, { from: space.huge });
-
-  return (
-    <View style={[styles.stage, floats && styles.centred, { paddingTop: insets.top + space.xl }]}>
-      <View
-        aria-hidden
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <Animated.View
-        style={[
-          styles.panel,
-          floats && styles.floating,
-          { paddingBottom: insets.bottom + space.lg, transform: [{ translateY }] },
-        ]}
-      >
-        <Row style={styles.inset}>
-          <Column fill>
-            <Text role="heading" aria-level={2} variant="section">
-              {title}
-            </Text>
-          </Column>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-        </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.inset, styles.content]}
-        >
-          {children}
-        </ScrollView>
-        {!!footer && (
-          <Column gap="sm" style={styles.inset}>
-            {footer}
-          </Column>
-        )}
-      </Animated.View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    justifyContent: "flex-end",
-    alignItems: "center",
-    backgroundColor: black(65),
-    overflow: "hidden",
-  },
-  centred: { justifyContent: "center", paddingBottom: space.xl },
-  panel: {
-    width: "100%",
-    flexShrink: 1,
-    gap: space.lg,
-    paddingTop: space.gutter,
-    borderTopLeftRadius: radii.picture,
-    borderTopRightRadius: radii.picture,
-    borderWidth: 1,
-    borderColor: white(10),
-    backgroundColor: colors.ground,
-  },
-  floating: { maxWidth: sizes.column, borderRadius: radii.picture },
-  inset: { paddingHorizontal: space.gutter },
-  content: { gap: space.lg },
-});
