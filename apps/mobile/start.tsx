@@ -4,6 +4,7 @@ import { I18nextProvider } from "react-i18next";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { UnconfiguredScreen } from "@/components/shell/UnconfiguredScreen";
 import { createI18n } from "@/lib/i18n";
+import { deviceLanguage } from "@/lib/i18n/deviceLanguage";
 import type { Services } from "@/lib/services";
 import { createApp } from "@/store/app";
 
@@ -19,7 +20,7 @@ export function start(services: Services) {
 }
 
 export function startUnconfigured(missing: string[]) {
-  const i18n = createI18n();
+  const i18n = createI18n(deviceLanguage());
   registerRootComponent(() => (
     <I18nextProvider i18n={i18n}>
       <UnconfiguredScreen missing={missing} />

@@ -1,11 +1,13 @@
 import { MINUTE } from "@banquette/domain/time";
 import { createConnection } from "@/lib/connection";
 import { createI18n } from "@/lib/i18n";
+import { deviceLanguage } from "@/lib/i18n/deviceLanguage";
 import { createLive } from "@/lib/live/live";
 import type { Services } from "@/lib/services";
 import { Shelf } from "@/lib/storage/shelf";
 import { recordingCommands } from "@/lib/usage/recordingCommands";
 import { createUsage } from "@/lib/usage/usage";
+import { createProfileLanguage } from "./profileLanguage";
 import { createSessionStore } from "./sessionStore";
 import { createSettingsStore } from "./settingsStore";
 import { createToastStore } from "./toastStore";
@@ -27,6 +29,21 @@ export function createApp(services: Services) {
   settings.store.subscribe(followConsent);
   session.store.subscribe(followConsent);
 
+  const i18n = createI18n(deviceLanguage());
+  const shareLanguage = createProfileLanguage(services.backend);
+  function followLanguage() {
+    const { restored, language: chosen } = settings.store.getState();
+    if (!restored) return;
+    const language = chosen ?? deviceLanguage();
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+    shareLanguage(session.store.getState().account, language);
+  }
+  // Subscribed before any screen is, so the first one draws in the chosen language.
+  settings.store.subscribe(followLanguage);
+  session.store.subscribe(followLanguage);
+  // The device's own language may have been changed meanwhile.
+  services.connectivity.onForegroundChange(followLanguage);
+
   services.clock.after(MINUTE, () => {
     if (connection.isOnline()) void sharedLive.dropUnusedCopies();
   });
@@ -39,7 +56,7 @@ export function createApp(services: Services) {
     session,
     usage,
     toast: createToastStore(services.clock),
-    i18n: createI18n(),
+    i18n,
   };
 }
 

@@ -1,3 +1,4 @@
+import { languageSchema } from "@banquette/domain/language";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Shelf } from "@/lib/storage/shelf";
@@ -5,6 +6,8 @@ import type { Shelf } from "@/lib/storage/shelf";
 /** Every field has a default, so that settings saved by an earlier release open whole. */
 const settingsSchema = z.object({
   selectedVenueId: z.string().nullable().default(null),
+  /** Null follows the device. */
+  language: languageSchema.nullable().default(null),
   shareUsage: z.boolean().default(true),
   pushToken: z.string().nullable().default(null),
   /** Names this device among its owner's, once it has had a push token. */

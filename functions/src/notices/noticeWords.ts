@@ -46,11 +46,11 @@ export const noticeWords: Record<Language, Words> = {
   fr: {
     greeting: (name) => `Bonjour ${name},`,
     labels: {
-      address: "Adresse :",
-      party: "Nombre de personnes :",
-      minimum: "Minimum de consommation :",
-      request: "Votre demande :",
-      phone: "Pour joindre l’établissement :",
+      address: "Adresse\u00a0:",
+      party: "Nombre de personnes\u00a0:",
+      minimum: "Minimum de consommation\u00a0:",
+      request: "Votre demande\u00a0:",
+      phone: "Pour joindre l’établissement\u00a0:",
     },
     kinds: {
       booking_confirmed: ({ venue, event, table, start }) => ({
@@ -63,7 +63,7 @@ export const noticeWords: Record<Language, Words> = {
       }),
       event_cancelled: ({ venue, event, table, start }) => ({
         subject: `Soirée annulée : ${event}`,
-        news: `Nous sommes désolés : ${venue} a annulé la soirée ${event}, prévue le ${start}. Votre réservation de la table ${table} est donc annulée.`,
+        news: `Nous sommes désolés\u00a0: ${venue} a annulé la soirée ${event}, prévue le ${start}. Votre réservation de la table ${table} est donc annulée.`,
       }),
       cancelled_by_venue: ({ venue, event, table, start }) => ({
         subject: `Votre réservation est annulée : ${event}`,

@@ -13,6 +13,7 @@ import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
 import { VenueHeader } from "../venues/VenueHeader";
 import { ContactRow } from "./ContactRow";
+import { LanguageRow } from "./LanguageRow";
 import { PersonHeading } from "./PersonHeading";
 
 export function ProfileScreen() {
@@ -48,6 +49,7 @@ export function ProfileScreen() {
               detail={venue && `${venue.name}, ${venue.city}`}
               onPress={() => router.push("/venues")}
             />
+            <LanguageRow />
           </RowGroup>
         </Section>
         <RowGroup>

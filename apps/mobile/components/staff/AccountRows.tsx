@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useIsManager, useOutbox } from "@/hooks/useOutbox";
+import { PrivacyRow } from "../privacy/PrivacyRow";
+import { LanguageRow } from "../profile/LanguageRow";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ListRow, RowGroup } from "../ui/ListRow";
 
@@ -20,6 +22,8 @@ export function AccountRows() {
       {isManager && (
         <ListRow icon="settings" title={t("staff.manage")} onPress={() => router.push("/manage")} />
       )}
+      <LanguageRow />
+      <PrivacyRow />
       <ListRow
         icon="log-out"
         tone="bad"

@@ -1,7 +1,10 @@
-// Hermes has no plural rules of its own.
-import "intl-pluralrules";
+import "./pluralRules";
+import type { Language } from "@banquette/domain/language";
 import { createInstance } from "i18next";
+import { setPageLanguage } from "../device/pageLanguage";
 import { en } from "./en";
+import { fr } from "./fr";
+import { withManyForms } from "./manyForms";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -9,15 +12,30 @@ declare module "i18next" {
   }
 }
 
-export function createI18n() {
-  const i18n = createInstance();
+/**
+ * i18next fills each placeholder where it first finds it, even inside text that someone typed.
+ * So a value's braces are masked until all are filled, by a code point that Unicode keeps out of text.
+ */
+const MASKED_BRACE = "\uFDD0";
+
+export function createI18n(language: Language) {
+  const i18n = createInstance().use({
+    type: "postProcessor",
+    name: "unmask",
+    process: (text: string) => text.replaceAll(MASKED_BRACE, "{"),
+  });
+  i18n.on("languageChanged", setPageLanguage);
   void i18n.init({
-    lng: "en",
-    resources: { en: { translation: en } },
+    lng: language,
+    resources: { en: { translation: en }, fr: { translation: withManyForms(fr) } } satisfies Record<
+      Language,
+      object
+    >,
     initAsync: false,
     showSupportNotice: false,
-    // React escapes what it draws.
-    interpolation: { escapeValue: false },
+    // This replaces HTML escaping, which React does for what it draws.
+    interpolation: { escape: (value) => value.replaceAll("{", MASKED_BRACE) },
+    postProcess: "unmask",
   });
   return i18n;
 }

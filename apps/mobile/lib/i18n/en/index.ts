@@ -3,6 +3,7 @@ import { booking, bookingRefusals } from "./booking";
 import { common, commonRefusals, fieldProblems } from "./common";
 import { door, doorRefusals } from "./door";
 import { floor, floorRefusals } from "./floor";
+import { language } from "./language";
 import { manage, manageProblems, manageRefusals } from "./manage";
 import { manageEvents, manageEventsProblems, manageEventsRefusals } from "./manageEvents";
 import { manageMenu, manageMenuProblems, manageMenuRefusals } from "./manageMenu";
@@ -16,6 +17,7 @@ import { venues } from "./venues";
 
 export const en = {
   ...common,
+  ...language,
   ...venues,
   ...booking,
   ...signIn,

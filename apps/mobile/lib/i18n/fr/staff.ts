@@ -1,0 +1,105 @@
+import type * as en from "../en/staff";
+
+export const staff: typeof en.staff = {
+  staff: {
+    role: { door: "Porte", waiter: "Salle", bar: "Bar", manager: "Manager" },
+    tabs: { recap: "Récap", scanner: "Scanner", bar: "Bar", report: "Bilan", more: "Service" },
+    manage: "Gérer l’établissement",
+    searchGuests: "Nom, téléphone ou table",
+    noGuests: {
+      title: "Aucun résultat",
+      text: "Aucune réservation de cette soirée ne correspond.",
+    },
+    signOutText:
+      "Les données des clients seront retirées de ce téléphone. Il vous faudra du réseau pour vous reconnecter.",
+    unsentTitle_one: "{{count}} action n’a pas été envoyée",
+    unsentTitle_other: "{{count}} actions n’ont pas été envoyées",
+    unsentText:
+      "Ce qui n’est pas envoyé reste sur ce téléphone et ne partira que lorsque vous vous y reconnecterez. Si possible, attendez d’avoir du réseau.",
+    stay: "Garder ma session",
+  },
+  shift: {
+    title: "Prise de service",
+    event: "Soirée",
+    role: "Poste pour la soirée",
+    nickname: "Surnom",
+    nicknameHint: "Visible par l’équipe et les clients, à côté de vos actions.",
+    start: "Prendre mon service",
+    change: "Changer de poste ou de soirée",
+    none: {
+      title: "Aucune soirée prévue",
+      text: "Pour prendre un service, il faut qu’un manager ait publié une soirée.",
+    },
+  },
+  sync: {
+    title: "Synchro",
+    pending: "À synchroniser",
+    state: {
+      synced: "Synchro : tout est envoyé",
+      offline: "Synchro : hors ligne, rien en attente",
+      waiting: "Synchro : {{total}} en attente",
+      attention: "Synchro : {{total}} à vérifier",
+    },
+    none: {
+      title: "Tout est envoyé",
+      text: "Ce que vous faites sans réseau attend ici, puis part automatiquement.",
+    },
+    attention: {
+      label: "À vérifier",
+      text: "Ces actions n’ont pas eu le résultat affiché. Elles ne bloquent rien d’autre.",
+    },
+    conflicts: {
+      label: "Conflits dans l’établissement",
+      text: "Ils viennent des téléphones restés hors ligne. Traitez chacun, puis marquez-le comme résolu.",
+    },
+    waiting: {
+      label: "En attente d’envoi",
+      text: "Ces actions sont enregistrées sur ce téléphone. Ne les ressaisissez pas.",
+    },
+    storageFailing:
+      "Le stockage de ce téléphone est plein ou défaillant. Libérez de l’espace et gardez l’application ouverte jusqu’à ce que tout soit envoyé.",
+    action: {
+      scanEntry: "Entrée",
+      undoEntry: "Entrée annulée",
+      recordReentry: "Retour d’un client",
+      acknowledgeCall: "Appel pris",
+      placeOrder: "Commande de {{amount}}",
+      chargeShortfall: "Complément de {{amount}}",
+      card: "{{amount}} par CB",
+      cash: "{{amount}} en espèces",
+      new: "Commande remise à faire",
+      preparing: "Commande lancée",
+      ready: "Commande marquée prête",
+      served: "Commande marquée servie",
+    },
+    recorded: "Action enregistrée et signalée. {{why}}",
+    notApplied: "Action non prise en compte. {{why}}",
+    conflict: {
+      already_entered: "Tout le groupe était déjà entré : c’est une personne de trop.",
+      cancelled: "La réservation avait été annulée.",
+      booking_closed: "La table avait été clôturée ou annulée.",
+      not_checked_in: "Personne de ce groupe n’était encore entré.",
+      unavailable: "Un article était épuisé : voyez avec le bar.",
+      price_changed: "Un prix n’était plus à jour : celui de la carte a été facturé.",
+      shortfall_changed: "Le complément avait changé : la table a peut-être été trop facturée.",
+      already_paid: "L’addition avait été réglée entre-temps : il faut rembourser le client.",
+    },
+    setAside: "Le traitement a échoué trois fois. L’action reste enregistrée sur ce téléphone.",
+    gotIt: "Compris",
+    settle: "Marquer résolu",
+    damaged: {
+      title: "Une action est illisible",
+      text: "Sa copie est endommagée : elle n’a peut-être jamais été envoyée. Montrez ceci à votre manager.",
+      remove: "Supprimer",
+      warning:
+        "C’est la seule copie. Supprimez-la une fois que votre manager en a noté le contenu.",
+    },
+    interrupted: {
+      title: "L’application s’est fermée pendant cette action",
+      saved: "Elle a bien été enregistrée et prise en compte. Ne la ressaisissez pas.",
+      scan: "Vous n’avez pas vu le résultat de ce scan. La personne est-elle entrée ?",
+      wentIn: "Oui, la compter",
+      stayedOut: "Non, je rescanne",
+    },
+  },
+};
