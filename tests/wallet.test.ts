@@ -151,15 +151,25 @@ test.each(['<a href="tel:1">Zoé</a> "}, %@ \\ 🎂', "007", "2027-06-12"])(
   },
 );
 
-test("a pass keeps its serial number until the booking changes", async () => {
-  const { club, issue } = await booked();
+test("a pass keeps its serial number until something that it shows changes", async () => {
+  const { club, booking, issue } = await booked();
   const serial = async () => contentOf(await issue()).serialNumber;
   const first = await serial();
+  await club.put("bookings", { ...booking, spendCents: 800 });
   expect(await serial()).toBe(first);
 
-  await club.put("events", { ...club.event, endsAt: club.event.endsAt + DAY });
-
-  expect(await serial()).not.toBe(first);
+  for (const [collection, doc, change] of [
+    ["bookings", booking, { tableLabel: "T7" }],
+    ["bookings", booking, { guestName: "Zoé Nouvelle" }],
+    ["bookings", booking, { request: "cake" }],
+    ["events", club.event, { endsAt: club.event.endsAt + DAY }],
+    ["events", club.event, { title: "Italo" }],
+    ["venues", club.venue, { name: "La Cave" }],
+  ]) {
+    await club.put(collection, { ...doc, ...change });
+    expect(await serial(), JSON.stringify(change)).not.toBe(first);
+    await club.put(collection, doc);
+  }
 });
 
 test("a cancelled booking gets no pass", async () => {

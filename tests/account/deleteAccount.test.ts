@@ -1,7 +1,7 @@
 import { followProfile } from "@banquette/functions/account/followProfile";
 import { beforeEach, expect, test } from "vitest";
 import { crashAfter } from "../support/crash";
-import { dependencies, fingerprint } from "../support/server";
+import { dependencies, fingerprint, newClub } from "../support/server";
 import { aRegular } from "./regular";
 
 const { db, auth } = dependencies;
@@ -36,6 +36,12 @@ test("deletion waits while the venue owes money back", async () => {
   expect(await guest.send("deleteAccount")).toEqual({ ok: false, reason: "bill_unsettled" });
 });
 
+test("deletion waits while the guest is seated under the minimum spend", async () => {
+  const club = await newClub();
+  const { guest } = await club.seat({ tableId: club.tables.V1.id });
+  expect(await guest.send("deleteAccount")).toEqual({ ok: false, reason: "bill_unsettled" });
+});
+
 test("deletion removes the person, frees their upcoming table and keeps the amounts", async () => {
   const regular = await aRegular();
   const { club, guest, bookingId, upcomingId, nextWeek, pay } = regular;
@@ -61,8 +67,8 @@ test("deletion removes the person, frees their upcoming table and keeps the amou
 
 test("an erasure that is cut short is finished by the profile's trigger", async () => {
   const regular = await aRegular();
-  const { club, guest, pay } = regular;
-  await pay();
+  const { club, guest, leave } = regular;
+  await leave();
   const restart = crashAfter(db, 1);
   await expect(guest.send("deleteAccount")).rejects.toThrow("Crashed");
   restart();
@@ -75,8 +81,8 @@ test("an erasure that is cut short is finished by the profile's trigger", async 
 
 test("a token that outlives its account books nothing, and may ask to delete again", async () => {
   const regular = await aRegular();
-  const { club, guest, nextWeek, pay } = regular;
-  await pay();
+  const { club, guest, nextWeek, leave } = regular;
+  await leave();
   await guest.does("deleteAccount");
 
   const booking = { eventId: nextWeek.id, tableId: club.tables.T2.id, partySize: 2 };

@@ -30,5 +30,9 @@ export async function aRegular() {
     partySize: 2,
   });
   const pay = () => waiter.does("recordPayment", { bookingId, method: "card", amountCents: 1_600 });
-  return { club, guest, email, waiter, bookingId, upcomingId, nextWeek, pay };
+  async function leave() {
+    await pay();
+    await waiter.does("closeBooking", { bookingId });
+  }
+  return { club, guest, email, waiter, bookingId, upcomingId, nextWeek, pay, leave };
 }

@@ -3,6 +3,7 @@ import { delay, range } from "es-toolkit";
 import { handlers } from "@banquette/functions/commands/index";
 import { createCommandRunner } from "@banquette/functions/runner/runCommand";
 import { expect, test } from "vitest";
+import { lineOf } from "../support/club";
 import { fingerprint, newClub } from "../support/server";
 
 const NEW_TABLE = { label: "T9", seats: 6, category: "vip", minSpendCents: 30_000, x: 9, y: 9 };
@@ -112,6 +113,30 @@ test("two managers' edits merge, unless they changed the same thing", async () =
   expect(await colleague.send("editTable", edit(T1, { seats: 8 }))).toEqual(overtaken);
   expect(await manager.send("moveOnPlan", moveTo(5))).toEqual(overtaken);
   expect(await club.get("tables", T1.id)).toEqual({ ...T1, seats: 6, x: 11 });
+});
+
+test("two drags along different axes do not merge into a third spot", async () => {
+  const { club, manager, T1 } = await setUp();
+  const dragTo = (x, y) =>
+    manager.send("moveOnPlan", { pieceId: T1.id, before: T1, after: { x, y } });
+  await dragTo(11, T1.y);
+
+  expect(await dragTo(T1.x, 9)).toEqual({ ok: false, reason: "edited_elsewhere" });
+  expect(await club.get("tables", T1.id)).toEqual({ ...T1, x: 11 });
+});
+
+test("a table's new label reaches its open bar tickets, and not those already served", async () => {
+  const { club, manager, T1 } = await setUp();
+  const { guest, booking } = await club.seat();
+  const order = () =>
+    guest.does("placeOrder", { bookingId: booking.id, lines: [lineOf(club.menu.lager)] });
+  const [open, served] = [await order(), await order()];
+  await club.put("orders", { ...(await club.get("orders", served)), status: "served" });
+
+  await manager.does("editTable", edit(T1, { label: "T7" }));
+
+  expect(await club.get("orders", open)).toMatchObject({ tableLabel: "T7" });
+  expect(await club.get("orders", served)).toMatchObject({ tableLabel: "T1" });
 });
 
 test("an area is added, edited, moved and removed", async () => {

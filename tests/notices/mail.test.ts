@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
+import { inspect } from "node:util";
 import { MAIL_SETTINGS } from "@banquette/dev/stack/emulated";
 import { noticeFor } from "@banquette/domain/notices/noticeFor";
 import { DOORS_OPEN } from "@banquette/domain/test/builders";
@@ -29,8 +30,8 @@ async function confirmed(club, fields = {}, guestFields = {}) {
 }
 
 /** The club's server, with its mail going to an SMTP server that turns everyone away. */
-async function duringOutage(club) {
-  const server = createServer((socket) => socket.end("421 Try again later\r\n"));
+async function duringOutage(club, answer = "421 Try again later") {
+  const server = createServer((socket) => socket.end(`${answer}\r\n`));
   await once(server.listen(0, "127.0.0.1"), "listening");
   onTestFinished(() => void server.close());
   const url = `smtp://127.0.0.1:${server.address().port}`;
@@ -117,4 +118,12 @@ test("a guest with no address holds up no mail", async () => {
   await confirmBooking(club.dependencies, (await club.book()).booking);
   await mailOverdue(club.dependencies);
   expect(await club.all("notices")).toMatchObject([{ mailDueAt: null }]);
+});
+
+test("a failure to send gives its cause without the guest's address", async () => {
+  const { mail } = await duringOutage(await aWeekAhead(), "550 <Zoe@guests.example> is unknown");
+  const sending = mail.send({ to: "zoe@guests.example", subject: "Hello", text: "Hello" });
+  const logged = await sending.catch((error) => inspect(error));
+  expect(logged).toContain("550 [address] is unknown");
+  expect(logged).not.toMatch(/zoe/i);
 });

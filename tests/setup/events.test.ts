@@ -85,6 +85,65 @@ describe("an event's hours", () => {
   );
 });
 
+describe("an event that has started", () => {
+  it("can run longer, but is neither moved to another day nor put off", async () => {
+    const { club, create, edit } = await planning();
+    const event = await create({ opens: "21:00" });
+    club.setTime(event.startsAt + HOUR);
+    for (const change of [{ date: "2027-06-18" }, { opens: "23:00" }]) {
+      expect(await edit(event, change)).toEqual({ ok: false, reason: "event_under_way" });
+    }
+    expect(await edit(event, { closes: "06:00" })).toEqual({ ok: true });
+  });
+
+  it("is still moved if it is only a draft", async () => {
+    const { club, create, edit } = await planning();
+    const draft = await create({ publish: false });
+    club.setTime(draft.startsAt + HOUR);
+    expect(await edit(draft, { date: "2027-06-18" })).toEqual({ ok: true });
+  });
+});
+
+it("one form makes one event, which a late draft does not unpublish", async () => {
+  const { club, manager } = await planning();
+  const eventId = crypto.randomUUID();
+  const send = (fields, sender = manager) =>
+    sender.send("createEvent", { ...FRIDAY, eventId, ...fields });
+  await send({ publish: false });
+  expect((await send({ publish: true }, (await planning()).manager)).reason).toBe("not_allowed");
+  expect(await send({ publish: true, title: "Italo" })).toEqual({ ok: true, eventId });
+  expect((await send({ publish: false })).reason).toBe("already_created");
+
+  expect((await club.all("events")).filter(({ id }) => id !== club.event.id)).toMatchObject([
+    { id: eventId, title: "Italo", status: "published" },
+  ]);
+});
+
+describe("an uploaded picture", () => {
+  it("expires unless a venue or an event is saved with it, and never after that", async () => {
+    const { club, manager, create, edit } = await planning();
+    const upload = () => manager.does("uploadPicture", { base64: "/9j/AAAA" });
+    const ids = [await upload(), await upload(), await upload(), await upload()];
+    const [first, second, logoUrl] = ids.map((id) => `/media/${id}`);
+
+    await edit(await create({ coverUrl: first }), { coverUrl: second });
+    await manager.does("editVenue", { before: club.venue, after: { ...club.venue, logoUrl } });
+
+    const stored = await Promise.all(ids.map((id) => club.get("media", id)));
+    expect(stored.map(({ expiresAt }) => expiresAt)).toEqual([
+      null,
+      null,
+      null,
+      NEW_YEAR + 7 * DAY,
+    ]);
+  });
+
+  it("is not saved as a cover once it has expired", async () => {
+    const { create } = await planning();
+    await expect(create({ coverUrl: "/media/gone" })).rejects.toThrow("picture_expired");
+  });
+});
+
 describe("copying", () => {
   it("keeps 23:00 in Paris across the change to summer time", async () => {
     const { create, copy } = await planning();

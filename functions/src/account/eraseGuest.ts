@@ -41,6 +41,7 @@ export async function eraseGuest({ db, auth }: Dependencies, guestId: string) {
     removeAll("notices", "guestId"),
     removeAll("guestLocks", "guestId"),
     removeAll("receipts", "senderId"),
+    db.doc(`bookingCounts/${guestId}`).delete(),
   ]);
   await db.recursiveDelete(db.doc(`profiles/${guestId}`));
 }

@@ -15,6 +15,11 @@ export interface Mailer {
 /** A guest is watching a spinner while their code is sent. */
 const SMTP_TIMEOUT = 10_000;
 
+/** Failures are logged, and the library's own error names the recipient in its text and fields. */
+function failWithoutAddress({ message }: Error): never {
+  throw new Error(message.replace(/\S+@\S+/g, "[address]"));
+}
+
 /** Settings are read, and the library loaded, at the first mail: a scan pays for neither. */
 export function createSmtpMailer(settings: () => { url: string; from: string }): Mailer {
   const connect = once(async () => {
@@ -36,11 +41,8 @@ export function createSmtpMailer(settings: () => { url: string; from: string }):
   return {
     async send({ to, subject, text }) {
       const transport = await connect();
-      await transport.sendMail({
-        to: { name: "", address: to },
-        subject: subjectLine(subject),
-        text,
-      });
+      const message = { to: { name: "", address: to }, subject: subjectLine(subject), text };
+      await transport.sendMail(message).catch(failWithoutAddress);
     },
   };
 }

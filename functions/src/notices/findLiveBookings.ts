@@ -1,11 +1,5 @@
+import { IS_LIVE } from "../store/filters";
 import type { Reader } from "../store/reader";
 
 export const findLiveBookings = (reader: Reader, eventId: string, limit?: number) =>
-  reader.find(
-    "bookings",
-    [
-      ["eventId", "==", eventId],
-      ["status", "in", ["confirmed", "checked_in"]],
-    ],
-    limit,
-  );
+  reader.find("bookings", [["eventId", "==", eventId], IS_LIVE], limit);

@@ -1,14 +1,12 @@
-import type { Language } from "@banquette/domain/language";
+import { LOCALES } from "@banquette/domain/language";
 import { isLive, type Booking } from "@banquette/domain/model/booking";
-import type { VenueEvent } from "@banquette/domain/model/event";
+import { addressOf, type VenueEvent } from "@banquette/domain/model/event";
 import type { NoticeKind } from "@banquette/domain/model/notice";
 import type { Profile } from "@banquette/domain/model/profile";
 import type { Venue } from "@banquette/domain/model/venue";
 import { compact } from "es-toolkit";
 import type { Mail } from "../mail/mailer";
 import { noticeWords } from "./noticeWords";
-
-const LOCALES: Record<Language, string> = { en: "en-GB", fr: "fr-FR" };
 
 interface Subjects {
   guest: Profile;
@@ -36,7 +34,7 @@ export function noticeMail(
     }),
   });
   const details = compact([
-    `${labels.address} ${event.address || venue.address}`,
+    `${labels.address} ${addressOf(event, venue)}`,
     `${labels.party} ${booking.partySize}`,
     booking.minSpendCents && `${labels.minimum} ${euros.format(booking.minSpendCents / 100)}`,
     booking.request && `${labels.request} ${booking.request}`,

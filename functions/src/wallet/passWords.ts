@@ -1,7 +1,6 @@
 import type { Language } from "@banquette/domain/language";
 
 const en = {
-  locale: "en-GB",
   description: "Table booking",
   table: "Table",
   event: "Event",
@@ -18,7 +17,6 @@ const en = {
 export const passWords: Record<Language, typeof en> = {
   en,
   fr: {
-    locale: "fr-FR",
     description: "Réservation de table",
     table: "Table",
     event: "Soirée",

@@ -1,7 +1,8 @@
+import { hash } from "node:crypto";
 import { walletColors } from "@banquette/domain/booking/walletColors";
-import type { Language } from "@banquette/domain/language";
+import { LOCALES, type Language } from "@banquette/domain/language";
 import type { Booking } from "@banquette/domain/model/booking";
-import type { VenueEvent } from "@banquette/domain/model/event";
+import { addressOf, type VenueEvent } from "@banquette/domain/model/event";
 import type { Venue } from "@banquette/domain/model/venue";
 import { passWords } from "./passWords";
 import type { Signer } from "./signer";
@@ -22,7 +23,7 @@ export async function signPass(content: Content, signer: Signer) {
   const [start, end] = [new Date(event.startsAt), new Date(event.endsAt)];
   // Wallet would show a date field in the phone's time zone, so times go in as text.
   const format = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(words.locale, { ...options, timeZone: venue.timezone }).format;
+    new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: venue.timezone }).format;
   const day = format({ weekday: "short", day: "numeric", month: "short", year: "numeric" });
   const time = format({ timeStyle: "short" });
   // `value` is plain text. With no detectors, Wallet makes no links of what people typed.
@@ -36,31 +37,37 @@ export async function signPass(content: Content, signer: Signer) {
     dataDetectorTypes: [],
   });
 
-  const pass = new PKPass(images, signer.certificates, {
-    ...signer.identifiers,
+  const branding = {
     ...walletColors(venue),
-    // Wallet turns down a serial number that it holds, so a changed booking needs a new one.
-    serialNumber: [booking.id, booking.tableId, booking.partySize, +start, +end].join("."),
     organizationName: venue.name,
     logoText: venue.name,
     description: words.description,
+  };
+  const fields = {
+    header: [field("table", booking.tableLabel)],
+    primary: [field("event", event.title)],
+    secondary: [field("date", day(start)), field("hours", `${time(start)} – ${time(end)}`)],
+    auxiliary: [field("guest", booking.guestName), field("partySize", booking.partySize)],
+    back: [
+      backField("address", addressOf(event, venue)),
+      ...(booking.request ? [backField("request", booking.request)] : []),
+      backField("changes", words.changesText),
+    ],
+  };
+  // Wallet turns down a serial number that it holds, so it follows all that the pass shows.
+  const version = hash("sha256", JSON.stringify([branding, fields, booking.entryCode, start, end]));
+
+  const pass = new PKPass(images, signer.certificates, {
+    ...signer.identifiers,
+    ...branding,
+    serialNumber: `${booking.id}.${version.slice(0, 16)}`,
   });
   pass.type = "eventTicket";
-  pass.headerFields.push(field("table", booking.tableLabel));
-  pass.primaryFields.push(field("event", event.title));
-  pass.secondaryFields.push(
-    field("date", day(start)),
-    field("hours", `${time(start)} – ${time(end)}`),
-  );
-  pass.auxiliaryFields.push(
-    field("guest", booking.guestName),
-    field("partySize", booking.partySize),
-  );
-  pass.backFields.push(
-    backField("address", event.address || venue.address),
-    ...(booking.request ? [backField("request", booking.request)] : []),
-    backField("changes", words.changesText),
-  );
+  pass.headerFields.push(...fields.header);
+  pass.primaryFields.push(...fields.primary);
+  pass.secondaryFields.push(...fields.secondary);
+  pass.auxiliaryFields.push(...fields.auxiliary);
+  pass.backFields.push(...fields.back);
   pass.setBarcodes({
     format: "PKBarcodeFormatQR",
     message: booking.entryCode,

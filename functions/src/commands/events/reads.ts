@@ -1,10 +1,11 @@
 import type { Caller } from "../../runner/caller";
+import { atVenueOf } from "../../store/filters";
 import type { Reader } from "../../store/reader";
 
 /** An event with the caller's venue, whose zone its hours are typed in. */
 export async function readEvent(
   reader: Reader,
-  { eventId }: { eventId: string },
+  { eventId }: { eventId?: string },
   { caller }: { caller: Caller },
 ) {
   const [venue, event] = await Promise.all([
@@ -14,8 +15,5 @@ export async function readEvent(
   return { venue, event };
 }
 
-export const findUpcoming = (reader: Reader, { venueId = "" }: Caller, now: number) =>
-  reader.find("events", [
-    ["venueId", "==", venueId],
-    ["endsAt", ">", new Date(now)],
-  ]);
+export const findUpcoming = (reader: Reader, caller: Caller, now: number) =>
+  reader.find("events", [atVenueOf(caller), ["endsAt", ">", new Date(now)]]);

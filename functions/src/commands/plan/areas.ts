@@ -1,5 +1,6 @@
 import { addArea, editArea, removeArea } from "@banquette/domain/setup/plan/areas";
 import { handle } from "../../runner/handler";
+import { atVenueOf } from "../../store/filters";
 import type { Reader } from "../../store/reader";
 
 const read = async (reader: Reader, { areaId }: { areaId: string }) => ({
@@ -9,8 +10,8 @@ const read = async (reader: Reader, { areaId }: { areaId: string }) => ({
 export const areaHandlers = [
   handle(addArea, {
     transactional: true,
-    read: async (reader, _command, { caller: { venueId = "" } }) => ({
-      areas: await reader.find("areas", [["venueId", "==", venueId]]),
+    read: async (reader, _command, { caller }) => ({
+      areas: await reader.find("areas", [atVenueOf(caller)]),
     }),
   }),
   handle(editArea, { read }),

@@ -1,13 +1,10 @@
 import { createStaff } from "@banquette/domain/setup/team/createStaff";
 import { handle } from "../../runner/handler";
-import { hashSecret } from "../../signIn/secrets";
+import { hashForManager } from "./hashForManager";
 
 export const createStaffHandler = handle(createStaff, {
-  async read(reader, { login, password }) {
-    const [existing, passwordHash] = await Promise.all([
-      reader.get("staffLogins", login),
-      hashSecret(password),
-    ]);
-    return { taken: existing !== null, passwordHash };
+  async read(reader, command, { caller }) {
+    const taken = (await reader.get("staffLogins", command.login)) !== null;
+    return { taken, passwordHash: taken ? null : await hashForManager(reader, command, caller) };
   },
 });

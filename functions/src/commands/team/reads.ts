@@ -1,6 +1,6 @@
 import type { Caller } from "../../runner/caller";
-import { hashSecret } from "../../signIn/secrets";
 import { forgetAttempts } from "../../signIn/throttle";
+import { atVenueOf } from "../../store/filters";
 import type { Reader } from "../../store/reader";
 
 /** For a change that could take away a manager. */
@@ -11,24 +11,16 @@ export const teamReads = {
   async read(reader: Reader, { userId }: { userId: string }, { caller }: { caller: Caller }) {
     const [member, team] = await Promise.all([
       reader.get("profiles", userId),
-      reader.find("profiles", [["venueId", "==", caller.venueId ?? ""]]),
+      reader.find("profiles", [atVenueOf(caller)]),
     ]);
     return { member, team };
   },
 } as const;
 
 /** Null for a profile that has no identifier to sign in with. */
-export async function readReset(
-  reader: Reader,
-  { userId, password }: { userId?: string; password: string },
-) {
+export async function readSignIn(reader: Reader, userId: string | undefined) {
   const member = await reader.get("profiles", userId);
   const login = await reader.get("staffLogins", member?.staffLogin);
   if (!member || login?.userId !== member.id) return null;
-  return {
-    member,
-    login,
-    passwordHash: await hashSecret(password),
-    unthrottle: forgetAttempts("passwordsPerLogin", login.id),
-  };
+  return { member, login, unthrottle: forgetAttempts("passwordsPerLogin", login.id) };
 }

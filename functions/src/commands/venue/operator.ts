@@ -8,7 +8,7 @@ import { resetWrites } from "@banquette/domain/setup/team/resetStaffPassword";
 import type { Firestore } from "firebase-admin/firestore";
 import { hashSecret } from "../../signIn/secrets";
 import { commit } from "../../store/commit";
-import { readReset } from "../team/reads";
+import { readSignIn } from "../team/reads";
 
 // What no account in the app may do. Each resolves to the manager's new password.
 
@@ -37,14 +37,15 @@ export async function openVenue(
   });
 }
 
-export function resetManager(db: Firestore, login: string) {
+export async function resetManager(db: Firestore, login: string) {
   const password = generatePassword(randomBytes);
+  const passwordHash = await hashSecret(password);
   return commit(db, async (reader) => {
     const account = await reader.get("staffLogins", login);
-    const reset = await readReset(reader, { userId: account?.userId, password });
-    if (!reset?.member.active || !mayActAs(reset.member, "manager")) {
+    const signIn = await readSignIn(reader, account?.userId);
+    if (!signIn?.member.active || !mayActAs(signIn.member, "manager")) {
       throw new Error(`No active manager signs in as ${login}. Nothing was changed.`);
     }
-    return { result: password, writes: resetWrites(reset) };
+    return { result: password, writes: resetWrites({ ...signIn, passwordHash }) };
   });
 }

@@ -23,12 +23,13 @@ export const deleteAccount = defineCommand({
 
   rule({ bookings, upcoming }: State, _, { sender }) {
     // Money owed back counts too: the venue must still know whom to give it to.
-    if (bookings.some((booking) => amountDue(booking) !== 0)) return refuse("bill_unsettled");
+    const owing = bookings.some((booking) => amountDue(booking) !== 0);
+    // An unmet minimum spend is on no bill until staff close the table.
+    const seated = upcoming.some(({ status }) => status === "checked_in");
+    if (owing || seated) return refuse("bill_unsettled");
     return accept([
       save("profiles", { ...sender, active: false, displayName: "", phone: "" }),
-      ...upcoming
-        .filter(({ status }) => status === "confirmed")
-        .flatMap((booking) => release(booking, "cancelled")),
+      ...upcoming.flatMap((booking) => release(booking, "cancelled")),
     ]);
   },
 });

@@ -1,12 +1,13 @@
 import { z } from "zod";
 import { lockTable } from "../booking/newBooking";
-import { accept, refuse, remove, save } from "../commands/decision";
+import { accept, refuse, remove } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { documentId } from "../fields";
 import { isLive } from "../model/booking";
 import type { Table } from "../model/floor";
 import { tableLockId } from "../model/locks";
-import { isOpenOrder, type BillState } from "../service/ledger";
+import type { BillState } from "../service/ledger";
+import { putAtTable } from "./putAtTable";
 
 type State = BillState & { table: Table | null; tableTaken: boolean };
 
@@ -23,12 +24,10 @@ export const moveBooking = defineCommand({
     if (booking.partySize > table.seats) return refuse("too_few_seats");
     if (tableTaken) return refuse("table_taken");
 
-    const tableLabel = table.label;
     return accept([
       lockTable(booking.eventId, table.id),
       remove("tableLocks", tableLockId(booking.eventId, booking.tableId)),
-      save("bookings", { ...booking, tableId: table.id, tableLabel }),
-      ...orders.filter(isOpenOrder).map((order) => save("orders", { ...order, tableLabel })),
+      ...putAtTable(booking, orders, table),
     ]);
   },
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { instant } from "../fields";
+import type { Venue } from "./venue";
 
 export const eventSchema = z.object({
   id: z.string(),
@@ -17,3 +18,5 @@ export const eventSchema = z.object({
   minSpendOverrides: z.record(z.string(), z.int()).default({}),
 });
 export type VenueEvent = z.infer<typeof eventSchema>;
+
+export const addressOf = (event: VenueEvent, venue: Venue) => event.address || venue.address;

@@ -146,6 +146,7 @@ export const manage = {
 export const manageRefusals = {
   setup_incomplete: "To go live, the venue needs an address, a table and a published event.",
   not_a_picture: "This file can’t be read as a picture. Try a JPEG or a PNG.",
+  picture_expired: "This photo was left unsaved for too long. Choose it again.",
   picture_too_large: "This picture can’t be brought under 500 kB. Try another.",
   login_taken: "This identifier is already in use, here or at another venue. Choose another.",
   last_manager: "This is the venue’s last manager. Make someone else a manager first.",

@@ -88,6 +88,10 @@ export const manageEventsRefusals = {
   time_skipped: "The clocks go forward that night and skip this time. Choose another.",
   time_passed: "These hours have already passed. Choose a later date.",
   event_locked: "This event has ended or was cancelled, so it can’t be changed.",
+  event_under_way:
+    "This event has started, so it can’t be moved to another day or put off until later.",
+  already_created:
+    "Your earlier try went through, and this event was published. Open it from Events to change it.",
   already_published: "This event has just been published. Cancel it instead.",
   already_planned: "These weeks already have this event.",
 };

@@ -149,6 +149,8 @@ export const manage: typeof en.manage = {
 export const manageRefusals: typeof en.manageRefusals = {
   setup_incomplete: "Pour la mise en ligne, il faut une adresse, une table et une soirée publiée.",
   not_a_picture: "Ce fichier n’est pas une image lisible. Essayez un JPEG ou un PNG.",
+  picture_expired:
+    "Cette photo est restée trop longtemps sans être enregistrée. Choisissez-la à nouveau.",
   picture_too_large: "Impossible de ramener cette image sous 500 ko. Essayez-en une autre.",
   login_taken:
     "Cet identifiant est déjà pris, ici ou dans un autre établissement. Choisissez-en un autre.",

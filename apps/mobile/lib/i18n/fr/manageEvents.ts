@@ -92,6 +92,9 @@ export const manageEventsRefusals: typeof en.manageEventsRefusals = {
     "Cette heure n’existe pas cette nuit-là, à cause du passage à l’heure d’été. Choisissez-en une autre.",
   time_passed: "Ces horaires sont déjà passés. Choisissez une date ultérieure.",
   event_locked: "Cette soirée est terminée ou annulée : elle n’est plus modifiable.",
+  event_under_way: "Cette soirée a commencé. Elle ne peut plus changer de date ni être repoussée.",
+  already_created:
+    "Votre essai précédent a abouti et cette soirée a été publiée. Ouvrez-la depuis Soirées pour la modifier.",
   already_published: "Cette soirée vient d’être publiée. Annulez-la plutôt.",
   already_planned: "Cette soirée est déjà prévue ces semaines-là.",
 };

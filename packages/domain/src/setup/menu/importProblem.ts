@@ -15,7 +15,7 @@ type RowProblem =
   | "extra_cells"
   | "name_empty"
   | "too_long"
-  | `price_${"empty" | "not_an_amount" | "ambiguous" | "too_large"}`
+  | `price_${"empty" | "not_an_amount" | "ambiguous" | "split" | "too_large"}`
   | "unknown_tab"
   | "unknown_availability"
   | "repeated_item"

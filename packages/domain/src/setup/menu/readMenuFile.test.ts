@@ -38,6 +38,17 @@ test("columns that mean nothing here are named", () => {
   expect(readMenuFile("name,supplier,price\nCola,Acme,7").ignoredColumns).toEqual(["supplier"]);
 });
 
+test.each([
+  "name,price,stock\nRosé,12,50",
+  "name,price,par level\nRosé,12,50\nGin,9,6\nRum,8,n/a\nAle,5,",
+  "name,price,available\nRosé,12,1",
+  "name,price,notes\nRosé,12,75 cl",
+  "name,price,notes\nRosé,12.00,50",
+  "name;price;notes\nRosé;12;50",
+])("a real number beside a whole price is left alone: %j", (text) => {
+  expect(itemsIn(text)[0]).toMatchObject({ name: "Rosé", priceCents: 1_200 });
+});
+
 test("each problem names its row as a spreadsheet numbers it", () => {
   const rows = [";5", "Gin;", "Rum;ask", "Port;1.200", "Ale;5;roof", "Kir;5;vip;maybe"];
   const { problems } = readMenuFile(["Title", "", "name;price;tab;available", ...rows].join("\n"));
@@ -56,6 +67,10 @@ const savedAs = (encoding) => Buffer.from("name;price\nRosé;12,50", encoding).t
 test.each([
   ["an unquoted decimal comma", "name,price\nRosé,12,50", "extra_cells"],
   ["one that spills into an empty column", "name,price,notes\nRosé,12,50,", "extra_cells"],
+  ["one that fills a column of notes", "name,price,notes\nRosé,12,50", "price_split"],
+  ["one that fills the section", "name,price,section\nRosé,12,50 €", "price_split"],
+  ["one among words", "name,price,supplier\nGin,9,Acme\nRosé,12,5", "price_split"],
+  ["one among rows that stop short", "name,price,supplier\nGin,9\nRosé,12,50", "price_split"],
   ["a quote left open", 'name,price\n"Rosé,12\nGin,14', "stray_quote"],
   ["a very long name", `name,price\n${"a".repeat(81)},1`, "too_long"],
   ["Latin-1", savedAs("latin1"), "not_utf8"],

@@ -4,6 +4,7 @@ import { parseAmount } from "../../money";
 import { availabilityNamed, columnNamed, COLUMNS, tabNamed, type Column } from "./fileWords";
 import { findTable, isHeader, type FoundTable } from "./findTable";
 import type { ImportProblem } from "./importProblem";
+import { splitCellFinder } from "./splitCells";
 
 /** What a row leaves unsaid is undefined. */
 export interface MenuRow {
@@ -38,14 +39,6 @@ function problemWithText(text: string) {
   return text.trim() === "" ? "no_rows" : null;
 }
 
-/** An unquoted delimiter splits a cell in two, and `12,50` would pass for twelve euros. */
-function hasSplitCell(cells: string[], priceIndex: number, { header, delimiter }: FoundTable) {
-  if (cells.slice(header.length).some(Boolean)) return true;
-  const [price = "", next = ""] = cells.slice(priceIndex);
-  const fitsHeader = cells.length === header.length && !!header[priceIndex + 1];
-  return delimiter === "," && !fitsHeader && /^\D*\d+$/.test(price) && /^\d/.test(next);
-}
-
 function readRow(row: number, cells: Record<Column, string>): MenuRow | ImportProblem[] {
   const { name, section } = cells;
   const price = parseAmount(cells.price);
@@ -69,6 +62,7 @@ function readRows(table: FoundTable): MenuFile {
   const columns = table.header.map(columnNamed);
   const ignoredColumns = table.header.filter((title, index) => title && !columns[index]);
   const file: MenuFile = { rows: [], problems: [], ignoredColumns };
+  const splitCellIn = splitCellFinder(table, columns.indexOf("price"));
   let [tab, section, itemCount] = ["", "", 0];
 
   for (const { row, cells } of table.rows) {
@@ -85,9 +79,8 @@ function readRows(table: FoundTable): MenuFile {
     if (isHeading) continue;
     if (++itemCount > LIMITS.menuItemsPerVenue) return refusedFile({ problem: "too_many_items" });
 
-    const read: MenuRow | ImportProblem[] = hasSplitCell(cells, columns.indexOf("price"), table)
-      ? [{ problem: "extra_cells", row }]
-      : readRow(row, { tab, section, name, price, available });
+    const split = splitCellIn(row, cells);
+    const read = split ? [split] : readRow(row, { tab, section, name, price, available });
     if (Array.isArray(read)) file.problems.push(...read);
     else file.rows.push(read);
   }

@@ -2,7 +2,9 @@ import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";
 import { documentId } from "../../fields";
+import { putAtTable } from "../../floor/putAtTable";
 import type { Table } from "../../model/floor";
+import type { Order } from "../../model/order";
 import { editOf, mergeEdit } from "../mergeEdit";
 import { partiesExpected, type BookedTable } from "./bookedTable";
 import { tableFields } from "./fields";
@@ -13,8 +15,8 @@ export const editTable = defineCommand({
   senders: ["manager"],
   fields: z.object({ tableId: documentId, ...editOf(tableFields) }),
 
-  rule(state: BookedTable & { tables: Table[] }, command, { now }) {
-    const { table, tables } = state;
+  rule(state: BookedTable & { tables: Table[]; orders: Order[] }, command, { now }) {
+    const { table, tables, orders } = state;
     if (!table || table.archived) return refuse("not_found");
     const edited = mergeEdit(table, command);
     if (!edited) return refuse("edited_elsewhere");
@@ -30,10 +32,10 @@ export const editTable = defineCommand({
       return refuse("seats_booked", { partySize: booking.partySize, startsAt: event.startsAt });
     }
 
-    // A pass must lead to the right table. The minimum spend that its guest agreed to stays.
+    // The minimum spend that each guest agreed to stays.
     const relabelled = parties
       .filter(({ booking }) => booking.tableLabel !== edited.label)
-      .map(({ booking }) => save("bookings", { ...booking, tableLabel: edited.label }));
+      .flatMap(({ booking }) => putAtTable(booking, orders, edited));
     return accept([save("tables", edited), ...relabelled]);
   },
 });

@@ -11,10 +11,15 @@ export const moveOnPlan = defineCommand({
   senders: ["manager"],
   fields: z.object({ pieceId: documentId, ...editOf(spotFields) }),
 
-  rule({ piece }: { piece: Piece | null }, command) {
+  rule({ piece }: { piece: Piece | null }, { before, after }) {
     if (!piece || (isTable(piece) && piece.archived)) return refuse("not_found");
-    const moved = mergeEdit(piece, command);
-    if (!moved) return refuse("edited_elsewhere");
+    // One value, or two drags would merge into a spot that neither manager chose.
+    const merged = mergeEdit(
+      { spot: { x: piece.x, y: piece.y } },
+      { before: { spot: { x: before.x, y: before.y } }, after: { spot: after } },
+    );
+    if (!merged) return refuse("edited_elsewhere");
+    const moved = { ...piece, ...merged.spot };
     return accept([isTable(moved) ? save("tables", moved) : save("areas", moved)]);
   },
 });

@@ -27,13 +27,19 @@ export function accountWrites({
   ];
 }
 
+interface State {
+  taken: boolean;
+  passwordHash: string | null;
+}
+
 export const createStaff = defineCommand({
   type: "createStaff",
   senders: ["manager"],
   fields: memberDetails.extend({ login: newIdentifier, password: newPassword }),
 
-  rule({ taken, passwordHash }: { taken: boolean; passwordHash: string }, command, { sender }) {
+  rule({ taken, passwordHash }: State, command, { sender }) {
     if (taken) return refuse("login_taken");
+    if (!passwordHash) return refuse("not_allowed");
     return accept(accountWrites({ ...command, venueId: sender.venueId, passwordHash }));
   },
 });

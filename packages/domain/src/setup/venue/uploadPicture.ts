@@ -1,17 +1,30 @@
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";
-import { MEDIA_PATH, PICTURE_BASE64_LENGTH, rasterTypeOf } from "../../model/media";
+import { MEDIA_PATH, PICTURE_BASE64_LENGTH, rasterTypeOf, type Media } from "../../model/media";
+import { DAY } from "../../time";
+
+const KEPT_UNUSED = 7 * DAY;
+
+export interface UploadState {
+  /** The uploaded picture that a form is putting to use, if any. */
+  upload: Media | "expired" | null;
+}
+
+/** It never expires again, even once replaced: copies of an event share its cover. */
+export const keepUpload = (upload: Media | null) =>
+  upload?.expiresAt ? [save("media", { ...upload, expiresAt: null })] : [];
 
 export const uploadPicture = defineCommand({
   type: "uploadPicture",
   senders: ["manager"],
   fields: z.object({ base64: z.string() }),
 
-  rule(_: null, { id, base64 }, { sender: { venueId } }) {
+  rule(_: null, { id, base64 }, { sender: { venueId }, now }) {
     if (!venueId) return refuse("not_found");
     if (base64.length > PICTURE_BASE64_LENGTH) return refuse("picture_too_large");
     if (!rasterTypeOf(base64) || /[^A-Za-z0-9+/=]/.test(base64)) return refuse("not_a_picture");
-    return accept([save("media", { id, venueId, base64 })], { url: MEDIA_PATH + id });
+    const picture = { id, venueId, base64, expiresAt: now + KEPT_UNUSED };
+    return accept([save("media", picture)], { url: MEDIA_PATH + id });
   },
 });
