@@ -92,11 +92,12 @@ test("deleting an account waits for the bill, then signs the guest out for good"
   await phone.inspect("privacy");
   await phone.tap(/^Delete my account/);
   await phone.tap("Delete my account");
-  await expect(phone.text("One of your bills is still open")).toBeVisible();
+  await expect(phone.text("You still have an open table")).toBeVisible();
   await phone.inspect("delete-account");
 
   const waiter = await club.staff("waiter");
   await waiter.does("recordPayment", { bookingId: booking.id, method: "card", amountCents: 800 });
+  await waiter.does("closeBooking", { bookingId: booking.id });
   await phone.tap("Delete my account");
 
   await expect(phone.text("Your account was deleted")).toBeVisible();

@@ -94,6 +94,10 @@ test("a manager holds a table, sets minimums, and sees how many guests a cancell
     { status: "cancelled" },
     { status: "cancelled" },
   ]);
+  await manager.open("Night report");
+  await expect(manager.page).toHaveURL(new RegExp(`/manage/report/${club.event.id}$`));
+  await manager.inspect("manage-cancelled-report");
+  await manager.tap("Back");
 
   await manager.tap("Back");
   await manager.open("Events");
@@ -161,6 +165,55 @@ test("two managers lose no edit silently, and leaving a form with changes asks f
     timezone: "Europe/Paris",
     active: false,
   });
+});
+
+test("publishing after a draft whose answer was lost makes one event", async ({ device }) => {
+  const club = await newClub();
+  const manager = await managing(device, club);
+  await manager.open("Events");
+  await manager.tap("New event");
+  await manager.fill({ Title: "Disco Friday", Date: "2038-03-26" });
+  await manager.loseNextReplyTo("createEvent");
+  await manager.tap("Save as draft");
+  await expect(manager.button("Try again")).toBeVisible();
+  await manager.inspect("manage-event-unanswered");
+  await manager.tap("Publish");
+
+  await expect(manager.button(/^Disco Friday/)).toBeVisible();
+  const stored = (await club.all("events")).filter(({ title }) => title === "Disco Friday");
+  expect(stored).toMatchObject([{ status: "published" }]);
+});
+
+test("a sheet with changes holds Back and a reload, and asks once over a form with its own", async ({
+  device,
+}) => {
+  const manager = await managing(device, await newClub());
+  const { page } = manager;
+  const back = () => page.evaluate(() => history.back());
+  const mayReload = () =>
+    page.evaluate(() => dispatchEvent(new Event("beforeunload", { cancelable: true })));
+  await manager.open("Staff");
+  await manager.open("Maud Patron");
+  await manager.open("Change name or roles");
+  const name = manager.sheet().getByRole("textbox");
+  await name.fill("Maud Nouvelle");
+  await expect.poll(mayReload).toBe(false);
+  await back();
+  await manager.tap("Keep editing");
+  await expect(name).toHaveValue("Maud Nouvelle");
+  await back();
+  await manager.tap("Discard");
+  await expect(page).toHaveURL(/\/manage$/);
+
+  await manager.open("Branding");
+  await manager.field("Name").fill("La Cave");
+  await manager.tap("Paste a link");
+  await manager.field("Link to a picture").fill("https://");
+  await back();
+  await manager.tap("Discard");
+  await expect(page).toHaveURL(/\/manage$/);
+  await expect(manager.sheet()).toHaveCount(0);
+  await expect.poll(mayReload).toBe(true);
 });
 
 test("a heavy photo is shrunk under 500 kB and served, and a file that is no photo is refused", async ({

@@ -1,3 +1,4 @@
+import { addressOf } from "@banquette/domain/model/event";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { openMaps } from "@/lib/device/links";
@@ -7,7 +8,7 @@ import type { EventAtVenue } from "./WithEvent";
 export function AddressRow({ event, venue }: EventAtVenue) {
   const { t } = useTranslation();
   const { toast } = useApp();
-  const address = event.address || venue.address;
+  const address = addressOf(event, venue);
 
   async function showOnMap() {
     if (!(await openMaps(address))) toast.show("caution", t("events.noMaps"));

@@ -1,27 +1,53 @@
 import type { Href } from "expo-router";
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useGoBack } from "@/hooks/useGoBack";
 import { BackHeader } from "../ui/BackHeader";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Row } from "../ui/Layout";
 import { LeaveGuard } from "../ui/LeaveGuard";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
+import type { RequestState } from "../ui/SubmitButton";
 import { Actions } from "./Actions";
+import { UploadingContext } from "./PictureField";
 
-interface Props {
+interface Save<Output> {
+  label: string;
+  /** What is said as the screen closes. */
+  outcome: string;
+  send: (values: Output) => Promise<{ ok: boolean } | null>;
+}
+
+interface Props<Values extends FieldValues, Output> {
   title: string;
   parent: Href;
-  dirty: boolean;
-  /** Set once the form is saved: the screen closes, and says this. */
-  outcome: string | null;
-  actions: ReactNode;
+  form: UseFormReturn<Values, unknown, Output>;
+  request: RequestState;
+  /** One button each, the main one last. */
+  saves: Save<Output>[];
   children: ReactNode;
 }
 
 /** A form too long for a sheet. */
-export function FormScreen({ title, parent, dirty, outcome, actions, children }: Props) {
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  parent,
+  form: { control, handleSubmit },
+  request,
+  saves,
+  children,
+}: Props<Values, Output>) {
+  const { t } = useTranslation();
   const { toast } = useApp();
   const goBack = useGoBack(parent);
+  const { isDirty } = useFormState({ control });
+  const [uploading, setUploading] = useState(false);
+  const [tapped, setTapped] = useState(0);
+  const [outcome, setOutcome] = useState<string | null>(null);
   const close = useEffectEvent((text: string) => {
     toast.show("good", text);
     goBack();
@@ -31,15 +57,38 @@ export function FormScreen({ title, parent, dirty, outcome, actions, children }:
     if (outcome) close(outcome);
   }, [outcome]);
 
+  const buttons = saves.map((save, index) => (
+    <Button
+      key={save.label}
+      fill
+      variant={save === saves.at(-1) ? "primary" : "secondary"}
+      label={request.unanswered && index === tapped ? t("common.tryAgain") : save.label}
+      busy={request.sending && index === tapped}
+      disabled={uploading || (request.sending && index !== tapped)}
+      onPress={handleSubmit(async (values) => {
+        setTapped(index);
+        if ((await save.send(values))?.ok) setOutcome(save.outcome);
+      })}
+    />
+  ));
+
   return (
     <Screen
       wide
       title={title}
       header={<BackHeader title={title} parent={parent} />}
-      footer={<Actions>{actions}</Actions>}
+      footer={
+        <Actions>
+          <Callout text={request.error} />
+          <Row>{buttons}</Row>
+        </Actions>
+      }
     >
-      <ScrollBody>{children}</ScrollBody>
-      <LeaveGuard dirty={dirty && !outcome} />
+      <LeaveGuard dirty={isDirty && !outcome}>
+        <UploadingContext value={setUploading}>
+          <ScrollBody>{children}</ScrollBody>
+        </UploadingContext>
+      </LeaveGuard>
     </Screen>
   );
 }

@@ -1,5 +1,11 @@
 import { uploadPicture } from "@banquette/domain/setup/venue/uploadPicture";
-import { useState } from "react";
+import { createContext, useContext, useState } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useCommand } from "@/hooks/useCommand";
@@ -15,19 +21,29 @@ import { Picture } from "../ui/Picture";
 import { Text } from "../ui/Text";
 import { PictureLinkSheet } from "./PictureLinkSheet";
 
-interface Props {
+/** Tells the form, so that it is not saved without a picture that is on its way. */
+export const UploadingContext = createContext<((uploading: boolean) => void) | null>(null);
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
   use: PictureUse;
   label: string;
   hint: string;
   venueName: string;
-  value: string;
-  onChange: (source: string) => void;
-  /** So that the form is not saved without a picture that is on its way. */
-  onBusy: (busy: boolean) => void;
 }
 
-export function PictureField({ use, label, hint, venueName, value, onChange, onBusy }: Props) {
+export function PictureField<Values extends FieldValues, Output>({
+  control,
+  name,
+  use,
+  label,
+  hint,
+  venueName,
+}: Props<Values, Output>) {
   const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name }).field;
+  const setUploading = useContext(UploadingContext);
   const [linking, setLinking] = useState(false);
   const upload = useCommand(uploadPicture);
   const choose = useRequest(async () => {
@@ -38,9 +54,9 @@ export function PictureField({ use, label, hint, venueName, value, onChange, onB
   });
 
   async function choosePhoto() {
-    onBusy(true);
+    setUploading?.(true);
     await choose.send();
-    onBusy(false);
+    setUploading?.(false);
   }
 
   return (

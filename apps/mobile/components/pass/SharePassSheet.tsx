@@ -3,9 +3,8 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import type Svg from "react-native-svg";
-import { useRequest, type Worded } from "@/hooks/useRequest";
+import { NOT_SHARED, useShareFile } from "@/hooks/useShareFile";
 import { radii } from "@/lib/design/tokens";
-import { shareFile } from "@/lib/device/shareFile";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
@@ -15,25 +14,25 @@ import { PassPicture, PICTURE_SIZE } from "./PassPicture";
 const EXPORT_SIZE = Platform.select({
   web: { width: PICTURE_SIZE.width * 3, height: PICTURE_SIZE.height * 3 },
 });
-const NOT_SHARED: Worded = { ok: false, reason: "not_shared" };
 
-async function share(picture: Svg): Promise<Worded> {
+async function fileOf(picture: Svg) {
   const content = await new Promise<string | undefined>((resolve) =>
     picture.toDataURL(resolve, EXPORT_SIZE),
   );
   if (!content) return NOT_SHARED;
-  const file = { name: "banquette-pass.png", mimeType: "image/png", content };
-  return shareFile({ ...file, encoding: "base64" }).then(
-    () => ({ ok: true }),
-    () => NOT_SHARED,
-  );
+  return {
+    name: "banquette-pass.png",
+    mimeType: "image/png",
+    content,
+    encoding: "base64",
+  } as const;
 }
 
 /** Shows what will be sent. Android can only save a drawing that has been on screen. */
 export function SharePassSheet({ pass, onClose }: { pass: Pass; onClose: () => void }) {
   const { t } = useTranslation();
   const picture = useRef<Svg>(null);
-  const request = useRequest(share);
+  const request = useShareFile(fileOf);
 
   const footer = (
     <SubmitButton

@@ -1,8 +1,10 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { useAccount, useApp } from "@/hooks/useApp";
 import { useVenue } from "@/hooks/useVenue";
 import { colors } from "@/lib/design/tokens";
+import { clearSharedFiles } from "@/lib/device/shareFile";
 import { AppFrame } from "../ui/AppFrame";
 import { VenueTheme } from "../ui/VenueTheme";
 import { PrefetchScreens } from "./deferred";
@@ -19,6 +21,10 @@ export function RootLayout() {
   const { Overlay } = useApp().services;
   const account = useAccount();
   const { data: venue } = useVenue();
+  // Also at a signed-out launch, which finishes a sign-out that was cut short.
+  useEffect(() => {
+    if (!account) clearSharedFiles();
+  }, [account]);
 
   return (
     <ThemeProvider value={NAVIGATION_THEME}>

@@ -1,8 +1,9 @@
 import { useState, type ComponentProps } from "react";
 import { DiscardSheet } from "./DiscardSheet";
+import { LeaveGuard } from "./LeaveGuard";
 import { Sheet } from "./Sheet";
 
-/** A sheet that asks before it closes on changes. */
+/** A sheet that asks before its changes are lost: by closing it, by Back or by a reload. */
 export function FormSheet({
   dirty,
   onClose,
@@ -14,6 +15,7 @@ export function FormSheet({
     <Sheet onClose={dirty ? () => setAsking(true) : onClose} {...props}>
       {children}
       {asking && <DiscardSheet onDiscard={onClose} onKeep={() => setAsking(false)} />}
+      <LeaveGuard dirty={dirty} onDiscard={onClose} />
     </Sheet>
   );
 }

@@ -1,24 +1,51 @@
 import { useIsFocused, useNavigation, usePathname } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { holdBrowserBack } from "@/lib/device/browserBack";
 import { askBeforeClosing } from "@/lib/device/closing";
 import { DiscardSheet } from "./DiscardSheet";
 
+const OuterGuard = createContext<((dirty: boolean) => void) | null>(null);
+
+interface Props {
+  dirty: boolean;
+  onDiscard?: () => void;
+  /** A guard among these leaves the asking to this one, so that the question comes once. */
+  children?: ReactNode;
+}
+
 /** Asks before its screen is left with changes. */
-export function LeaveGuard({ dirty }: { dirty: boolean }) {
+export function LeaveGuard({ dirty, onDiscard, children }: Props) {
   const navigation = useNavigation();
   const pathname = usePathname();
   const focused = useIsFocused();
+  const tellOuter = use(OuterGuard);
+  const [dirtyInside, setDirtyInside] = useState(false);
   const [attempt, setAttempt] = useState<{ leave: () => void } | null>(null);
+  const changed = dirty || dirtyInside;
+  const holds = changed && !tellOuter;
 
-  usePreventRemove(dirty, ({ data }) =>
+  useEffect(() => {
+    tellOuter?.(changed);
+    return () => tellOuter?.(false);
+  }, [tellOuter, changed]);
+  usePreventRemove(holds, ({ data }) =>
     setAttempt({ leave: () => navigation.dispatch(data.action) }),
   );
-  useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
+  useEffect(() => (holds ? askBeforeClosing() : undefined), [holds]);
   useEffect(() => {
-    if (dirty && focused) return holdBrowserBack(pathname, (leave) => setAttempt({ leave }));
-  }, [dirty, focused, pathname]);
+    if (holds && focused) return holdBrowserBack(pathname, (leave) => setAttempt({ leave }));
+  }, [holds, focused, pathname]);
 
-  return attempt && <DiscardSheet onDiscard={attempt.leave} onKeep={() => setAttempt(null)} />;
+  function discard() {
+    attempt?.leave();
+    onDiscard?.();
+  }
+
+  return (
+    <OuterGuard value={setDirtyInside}>
+      {children}
+      {attempt && <DiscardSheet onDiscard={discard} onKeep={() => setAttempt(null)} />}
+    </OuterGuard>
+  );
 }

@@ -1,4 +1,5 @@
-import { File, Paths } from "expo-file-system";
+import { attempt } from "es-toolkit/util";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 export interface SharedFile {
@@ -8,10 +9,20 @@ export interface SharedFile {
   encoding?: "utf8" | "base64";
 }
 
+/** A file outlives its share sheet, since the app that it was sent to may read it later. */
+const sharedFolder = () => new Directory(Paths.cache, "shared");
+
 /** Hands a file to the user: through the share sheet on a phone, as a download in a browser. */
 export async function shareFile({ name, mimeType, content, encoding }: SharedFile) {
-  const file = new File(Paths.cache, name);
+  const folder = sharedFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
   file.create({ overwrite: true });
   file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType });
+}
+
+export function clearSharedFiles() {
+  // Deleting throws when nothing has been shared yet.
+  attempt(() => sharedFolder().delete());
 }

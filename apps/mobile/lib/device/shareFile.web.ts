@@ -9,3 +9,6 @@ export async function shareFile({ name, mimeType: type, content, encoding }: Sha
   Object.assign(document.createElement("a"), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** A download leaves no copy with the app. */
+export const clearSharedFiles = () => undefined;

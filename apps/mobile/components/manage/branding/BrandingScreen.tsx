@@ -10,7 +10,6 @@ import { useZodForm } from "@/hooks/useZodForm";
 import { Callout } from "../../ui/Callout";
 import { FormField } from "../../ui/FormField";
 import { Panes } from "../../ui/Panes";
-import { SubmitButton } from "../../ui/SubmitButton";
 import { FormScreen } from "../FormScreen";
 import { PictureField } from "../PictureField";
 import { BrandPreview } from "./BrandPreview";
@@ -20,30 +19,24 @@ import { TimeZoneField } from "./TimeZoneField";
 export function BrandingScreen({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const [before] = useState(venue);
-  const { control, handleSubmit, formState } = useZodForm(venueDetails(useRegion()), before);
+  const form = useZodForm(venueDetails(useRegion()), before);
+  const { control } = form;
   const typed = { ...before, ...useWatch({ control }) };
   const request = useCommand(editVenue);
-  const [uploading, setUploading] = useState(false);
-  const [outcome, setOutcome] = useState<string | null>(null);
-
-  const save = handleSubmit(async (after) => {
-    if ((await request.send({ before, after }))?.ok) setOutcome(t("manage.saved"));
-  });
 
   return (
     <FormScreen
       title={t("manage.branding.title")}
       parent="/manage"
-      dirty={formState.isDirty}
-      outcome={outcome}
-      actions={
-        <SubmitButton
-          label={t("common.save")}
-          request={request}
-          disabled={uploading}
-          onPress={save}
-        />
-      }
+      form={form}
+      request={request}
+      saves={[
+        {
+          label: t("common.save"),
+          outcome: t("manage.saved"),
+          send: (after) => request.send({ before, after }),
+        },
+      ]}
     >
       <Panes
         first={
@@ -69,20 +62,13 @@ export function BrandingScreen({ venue }: { venue: Venue }) {
               tone="caution"
               text={typed.timezone !== before.timezone && t("timeZone.changed")}
             />
-            <Controller
+            <PictureField
               control={control}
               name="logoUrl"
-              render={({ field }) => (
-                <PictureField
-                  use="logo"
-                  label={t("branding.logo")}
-                  hint={t("branding.logoHint")}
-                  venueName={typed.name}
-                  value={field.value}
-                  onChange={field.onChange}
-                  onBusy={setUploading}
-                />
-              )}
+              use="logo"
+              label={t("branding.logo")}
+              hint={t("branding.logoHint")}
+              venueName={typed.name}
             />
           </>
         }

@@ -20,10 +20,9 @@ interface Props {
   venue: Venue;
   /** The hours that guests have been shown, if any. */
   announced?: WallHours;
-  onUploading: (uploading: boolean) => void;
 }
 
-export function EventFields({ control, venue, announced, onUploading }: Props) {
+export function EventFields({ control, venue, announced }: Props) {
   const { t } = useTranslation();
   const calendarDay = useCalendarDay();
   const { data: hours } = wallHoursSchema.safeParse(useWatch({ control }));
@@ -76,20 +75,13 @@ export function EventFields({ control, venue, announced, onUploading }: Props) {
             kind="paragraph"
             label={t("eventForm.description")}
           />
-          <Controller
+          <PictureField
             control={control}
             name="coverUrl"
-            render={({ field }) => (
-              <PictureField
-                use="cover"
-                label={t("eventForm.cover")}
-                hint={t("eventForm.coverHint")}
-                venueName={venue.name}
-                value={field.value}
-                onChange={field.onChange}
-                onBusy={onUploading}
-              />
-            )}
+            use="cover"
+            label={t("eventForm.cover")}
+            hint={t("eventForm.coverHint")}
+            venueName={venue.name}
           />
           <FormField
             control={control}

@@ -31,6 +31,8 @@ export function ManagedEventScreen({ event, venue }: EventAtVenue) {
   const bookings = useLive(nightBookings({ venueId: venue.id, eventId }));
   const isDraft = event.status === "draft";
   const editable = isEditable(event, now);
+  // Deposits are refunded from the report, so a night that never started needs one too.
+  const hasReport = event.status === "cancelled" || (!isDraft && now >= event.startsAt);
   const removal = isDraft ? "deleteDraft" : "cancel";
   const close = () => setSheet(null);
 
@@ -58,7 +60,7 @@ export function ManagedEventScreen({ event, venue }: EventAtVenue) {
             <>
               <Callout tone="info" text={isDraft && t("programme.draftNote")} />
               <RowGroup>
-                {!isDraft && now >= event.startsAt && (
+                {hasReport && (
                   <ListRow
                     icon="stats-chart"
                     title={t("programme.report")}

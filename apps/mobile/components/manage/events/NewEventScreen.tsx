@@ -4,12 +4,10 @@ import { eventDetails } from "@banquette/domain/setup/events/details";
 import { wallClockAt } from "@banquette/domain/setup/events/wallClock";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useApp } from "@/hooks/useApp";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
 import { useZodForm } from "@/hooks/useZodForm";
-import { Button } from "../../ui/Button";
-import { Callout } from "../../ui/Callout";
-import { Row } from "../../ui/Layout";
 import { FormScreen } from "../FormScreen";
 import { EventFields } from "./EventFields";
 
@@ -24,40 +22,32 @@ const BLANK = {
 
 export function NewEventScreen({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
+  const { services } = useApp();
+  const [eventId] = useState(() => services.newId());
   const { date } = wallClockAt(useNow(), venue.timezone);
-  const { control, handleSubmit, formState } = useZodForm(eventDetails, { ...BLANK, date });
+  const form = useZodForm(eventDetails, { ...BLANK, date });
   const request = useCommand(createEvent);
-  const [publishing, setPublishing] = useState(false);
-  const [uploading, setUploading] = useState(false);
-  const [outcome, setOutcome] = useState<string | null>(null);
-
-  const saving = (publish: boolean) => ({
-    busy: request.sending && publish === publishing,
-    disabled: uploading || (request.sending && publish !== publishing),
-    onPress: handleSubmit(async (details) => {
-      setPublishing(publish);
-      const result = await request.send({ ...details, publish });
-      if (result?.ok) setOutcome(t(publish ? "programme.published" : "manage.saved"));
-    }),
-  });
 
   return (
     <FormScreen
       title={t("programme.add")}
       parent="/manage/events"
-      dirty={formState.isDirty}
-      outcome={outcome}
-      actions={
-        <>
-          <Callout text={request.error} />
-          <Row>
-            <Button fill variant="secondary" label={t("eventForm.saveDraft")} {...saving(false)} />
-            <Button fill label={t("programme.publish")} {...saving(true)} />
-          </Row>
-        </>
-      }
+      form={form}
+      request={request}
+      saves={[
+        {
+          label: t("eventForm.saveDraft"),
+          outcome: t("manage.saved"),
+          send: (details) => request.send({ ...details, eventId, publish: false }),
+        },
+        {
+          label: t("programme.publish"),
+          outcome: t("programme.published"),
+          send: (details) => request.send({ ...details, eventId, publish: true }),
+        },
+      ]}
     >
-      <EventFields control={control} venue={venue} onUploading={setUploading} />
+      <EventFields control={form.control} venue={venue} />
     </FormScreen>
   );
 }

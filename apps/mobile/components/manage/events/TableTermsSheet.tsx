@@ -12,11 +12,10 @@ import { z } from "zod";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { Callout } from "../../ui/Callout";
 import { FormField } from "../../ui/FormField";
-import { FormSheet } from "../../ui/FormSheet";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";
-import { SubmitButton } from "../../ui/SubmitButton";
 import type { TableAtEvent } from "./TableTermsRow";
 
 const schema = z.object({
@@ -52,11 +51,12 @@ export function TableTermsSheet({ event, table, booked, alike, onClose }: Props)
   });
 
   return (
-    <FormSheet
+    <ActionSheet
       title={t("plan.table", table)}
       dirty={formState.isDirty}
+      request={request}
+      onConfirm={save}
       onClose={onClose}
-      footer={<SubmitButton label={t("common.save")} request={request} onPress={save} />}
     >
       <Callout tone="info" text={booked && t("eventTables.bookedNote")} />
       <FormField
@@ -87,6 +87,6 @@ export function TableTermsSheet({ event, table, booked, alike, onClose }: Props)
           />
         )}
       </RowGroup>
-    </FormSheet>
+    </ActionSheet>
   );
 }

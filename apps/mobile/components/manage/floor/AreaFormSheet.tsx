@@ -6,10 +6,10 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { Column, Row } from "../../ui/Layout";
 import { ChipChoice } from "../ChipChoice";
-import { EditSheet } from "../EditSheet";
 import { RemoveButton } from "../RemoveButton";
 import { freeSpot } from "./placement";
 import type { PlanEditor } from "./usePlanEditor";
@@ -56,11 +56,11 @@ export function AreaFormSheet({ area, editor, onClose }: Props) {
   });
 
   return (
-    <EditSheet
+    <ActionSheet
       title={area?.label ?? t("planEditor.newArea")}
       dirty={isDirty}
       request={area ? editing : adding}
-      onSave={save}
+      onConfirm={save}
       onClose={onClose}
     >
       <ChipChoice
@@ -88,6 +88,6 @@ export function AreaFormSheet({ area, editor, onClose }: Props) {
           onConfirm={async () => (await removal.send({ areaId: area.id }))?.ok && onClose()}
         />
       )}
-    </EditSheet>
+    </ActionSheet>
   );
 }

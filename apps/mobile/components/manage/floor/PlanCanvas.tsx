@@ -9,7 +9,7 @@ import { PlanViewport } from "../../floorPlan/PlanViewport";
 import { Icon } from "../../ui/Icon";
 import { Row } from "../../ui/Layout";
 import { Text } from "../../ui/Text";
-import { PlacedPiece } from "./PlacedPiece";
+import { EditablePiece } from "./EditablePiece";
 import { workspaceAround } from "./placement";
 import { useCarrier } from "./useCarrier";
 import type { PlanEditor } from "./usePlanEditor";
@@ -54,7 +54,7 @@ export function PlanCanvas({ editor }: { editor: PlanEditor }) {
             )}
           </Svg>
           {pieces.map((piece) => (
-            <PlacedPiece
+            <EditablePiece
               key={piece.id}
               piece={piece}
               selected={piece.id === selected?.id}

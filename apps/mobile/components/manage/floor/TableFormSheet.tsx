@@ -3,12 +3,12 @@ import { tableCategorySchema, type Table } from "@banquette/domain/model/floor";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TableShape } from "../../floorPlan/TableShape";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { Column, Row } from "../../ui/Layout";
 import { Stepper } from "../../ui/Stepper";
 import { Text } from "../../ui/Text";
 import { ChipChoice } from "../ChipChoice";
-import { EditSheet } from "../EditSheet";
 import { RemoveButton } from "../RemoveButton";
 import type { PlanEditor } from "./usePlanEditor";
 import { useTableForm } from "./useTableForm";
@@ -29,11 +29,11 @@ export function TableFormSheet({ table, editor, onClose }: Props) {
   const { field: category } = useController({ control, name: "category" });
 
   return (
-    <EditSheet
+    <ActionSheet
       title={table ? t("plan.table", table) : t("planEditor.newTable")}
       dirty={isDirty}
       request={saving}
-      onSave={save}
+      onConfirm={save}
       onClose={onClose}
     >
       <FormField control={control} name="label" kind="code" label={t("planEditor.label")} />
@@ -78,6 +78,6 @@ export function TableFormSheet({ table, editor, onClose }: Props) {
           onConfirm={() => remove(table.id)}
         />
       )}
-    </EditSheet>
+    </ActionSheet>
   );
 }

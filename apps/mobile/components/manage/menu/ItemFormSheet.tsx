@@ -10,11 +10,11 @@ import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
 import { space } from "@/lib/design/tokens";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { Chip } from "../../ui/Chip";
 import { FormField } from "../../ui/FormField";
 import { Column } from "../../ui/Layout";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";
-import { EditSheet } from "../EditSheet";
 import { RemoveButton } from "../RemoveButton";
 import { TabChoice } from "./TabChoice";
 
@@ -51,11 +51,11 @@ export function ItemFormSheet({ item, place, menu, onSaved, onClose }: Props) {
   });
 
   return (
-    <EditSheet
+    <ActionSheet
       title={t(item ? "menuEditor.editItem" : "menuEditor.newItem")}
       dirty={isDirty}
       request={saving}
-      onSave={save}
+      onConfirm={save}
       onClose={onClose}
     >
       <FormField control={control} name="name" label={t("menuEditor.name")} />
@@ -107,7 +107,7 @@ export function ItemFormSheet({ item, place, menu, onSaved, onClose }: Props) {
           onConfirm={async () => (await removal.send({ menuItemIds: [item.id] }))?.ok && onClose()}
         />
       )}
-    </EditSheet>
+    </ActionSheet>
   );
 }
 

@@ -4,7 +4,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useLanguage, useMoney } from "@/hooks/useFormat";
-import { shareFile } from "@/lib/device/shareFile";
+import { useShareFile } from "@/hooks/useShareFile";
 import { Button } from "../../ui/Button";
 import { Row } from "../../ui/Layout";
 
@@ -22,13 +22,16 @@ export function MenuTools({ menu, tab, onReorder }: Props) {
   const { toast } = useApp();
   const language = useLanguage();
   const { decimalMark } = useMoney();
+  const sharing = useShareFile(() => ({
+    name: "menu.csv",
+    mimeType: "text/csv",
+    content: writeMenuFile(menu, language, decimalMark),
+  }));
 
-  const exportMenu = () =>
-    shareFile({
-      name: "menu.csv",
-      mimeType: "text/csv",
-      content: writeMenuFile(menu, language, decimalMark),
-    }).catch(() => toast.show("bad", t("menuEditor.exportFailed")));
+  async function exportMenu() {
+    const result = await sharing.send();
+    if (result && !result.ok) toast.show("bad", t(`refusal.${result.reason}`));
+  }
 
   return (
     <Row>

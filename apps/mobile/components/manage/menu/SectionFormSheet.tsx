@@ -13,8 +13,8 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { EditSheet } from "../EditSheet";
 import { RemoveButton } from "../RemoveButton";
 import { TabChoice } from "./TabChoice";
 
@@ -48,11 +48,11 @@ export function SectionFormSheet({ place: { tab, section }, menu, onSaved, onClo
   }
 
   return (
-    <EditSheet
+    <ActionSheet
       title={t("menuEditor.editSection")}
       dirty={isDirty}
       request={saving}
-      onSave={save}
+      onConfirm={save}
       onClose={onClose}
     >
       <FormField
@@ -69,6 +69,6 @@ export function SectionFormSheet({ place: { tab, section }, menu, onSaved, onClo
         request={removal}
         onConfirm={remove}
       />
-    </EditSheet>
+    </ActionSheet>
   );
 }

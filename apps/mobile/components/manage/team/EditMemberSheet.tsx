@@ -6,9 +6,8 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { FormSheet } from "../../ui/FormSheet";
-import { SubmitButton } from "../../ui/SubmitButton";
 import { RolesField } from "./RolesField";
 
 export function EditMemberSheet({ member, onClose }: { member: Profile; onClose: () => void }) {
@@ -22,14 +21,15 @@ export function EditMemberSheet({ member, onClose }: { member: Profile; onClose:
   });
 
   return (
-    <FormSheet
+    <ActionSheet
       title={t("team.edit")}
       dirty={formState.isDirty}
+      request={request}
+      onConfirm={save}
       onClose={onClose}
-      footer={<SubmitButton label={t("common.save")} request={request} onPress={save} />}
     >
       <FormField control={control} name="displayName" kind="name" label={t("team.name")} />
       <Controller control={control} name="roles" render={(roles) => <RolesField {...roles} />} />
-    </FormSheet>
+    </ActionSheet>
   );
 }

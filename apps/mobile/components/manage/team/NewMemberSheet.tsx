@@ -7,9 +7,8 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { FormSheet } from "../../ui/FormSheet";
-import { SubmitButton } from "../../ui/SubmitButton";
 import { HandoverSheet, type Handover } from "./HandoverSheet";
 import { RolesField } from "./RolesField";
 
@@ -35,11 +34,13 @@ export function NewMemberSheet({ venue, onClose }: { venue: Venue; onClose: () =
 
   if (created) return <HandoverSheet {...created} onClose={onClose} />;
   return (
-    <FormSheet
+    <ActionSheet
       title={t("team.add")}
       dirty={formState.isDirty}
+      confirmLabel={t("team.create")}
+      request={request}
+      onConfirm={create}
       onClose={onClose}
-      footer={<SubmitButton label={t("team.create")} request={request} onPress={create} />}
     >
       <FormField control={control} name="displayName" kind="name" label={t("team.name")} />
       <Controller control={control} name="roles" render={(roles) => <RolesField {...roles} />} />
@@ -57,6 +58,6 @@ export function NewMemberSheet({ venue, onClose }: { venue: Venue; onClose: () =
         label={t("signIn.password.passwordLabel")}
         hint={t("team.passwordHint")}
       />
-    </FormSheet>
+    </ActionSheet>
   );
 }

@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/useApp";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../tablePanel/more/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { FormSheet } from "../../ui/FormSheet";
-import { SubmitButton } from "../../ui/SubmitButton";
 import { Text } from "../../ui/Text";
 import { HandoverSheet, type Handover } from "./HandoverSheet";
 
@@ -37,11 +36,13 @@ export function ResetPasswordSheet({ member: { id: userId, displayName }, login,
 
   if (handover) return <HandoverSheet {...handover} onClose={onClose} />;
   return (
-    <FormSheet
+    <ActionSheet
       title={t("team.reset.action")}
       dirty={formState.isDirty}
+      confirmLabel={t("team.reset.action")}
+      request={request}
+      onConfirm={reset}
       onClose={onClose}
-      footer={<SubmitButton label={t("team.reset.action")} request={request} onPress={reset} />}
     >
       <Text ink="copy">
         {isOwn ? t("team.reset.ownText") : t("team.reset.text", { name: displayName })}
@@ -53,6 +54,6 @@ export function ResetPasswordSheet({ member: { id: userId, displayName }, login,
         label={t("signIn.reset.passwordLabel")}
         hint={isOwn ? undefined : t("team.passwordHint")}
       />
-    </FormSheet>
+    </ActionSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Bill } from "@banquette/domain/service/ledger";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { FormSheet } from "../../ui/FormSheet";
 import { SubmitButton, type RequestState } from "../../ui/SubmitButton";
 import { Text } from "../../ui/Text";
@@ -11,7 +12,8 @@ export interface TableSheetProps extends Bill {
 interface Props {
   title: string;
   text?: string;
-  confirmLabel: string;
+  /** "Save" unless given. */
+  confirmLabel?: string;
   request: RequestState;
   dirty?: boolean;
   disabled?: boolean;
@@ -31,12 +33,13 @@ export function ActionSheet({
   children,
   ...sheet
 }: Props) {
+  const { t } = useTranslation();
   return (
     <FormSheet
       dirty={dirty}
       footer={
         <SubmitButton
-          label={confirmLabel}
+          label={confirmLabel ?? t("common.save")}
           request={request}
           disabled={disabled}
           onPress={onConfirm}

@@ -73,7 +73,7 @@ export const account = {
       },
       work: {
         title: "Your work",
-        text: "Your name, shifts and nicknames, and the entries, orders and payments that you record. Your venue sees them.",
+        text: "Your name, shifts and nicknames, and the entries, orders and payments that you record. Your venue sees them. A logo or cover that you upload is public.",
       },
       identifiers: {
         title: "Identifiers",
@@ -93,6 +93,5 @@ export const account = {
 
 export const accountRefusals = {
   bill_unsettled:
-    "One of your bills is still open, or holds a deposit. Settle it with the venue, then delete your account.",
-  export_not_saved: "This device couldn’t save the file. Free some storage and try again.",
+    "You still have an open table, an unpaid bill or a deposit. Ask the venue to settle and close it, then delete your account.",
 };

@@ -13,7 +13,6 @@ export const manageMenu = {
     noMatch: { title: "No match", text: "Check the spelling, or look under the other tab." },
     import: "Import",
     export: "Export",
-    exportFailed: "The file couldn’t be made. Try again.",
     reorder: "Reorder",
     moveUp: "Move {{name}} up",
     moveDown: "Move {{name}} down",
@@ -91,6 +90,8 @@ export const manageMenu = {
       stray_quote: "A cell starts with a quotation mark but doesn’t end with one.",
       extra_cells:
         "It has more cells than the header. Put quotation marks around a name or a price that contains the separator.",
+      price_split:
+        "“{{value}}” looks like one price, cut in two at its comma. Write the price with a point, like 12.50 or 12.00.",
       name_empty: "The name is missing.",
       too_long: "A name or a section can have 80 characters at most.",
       price_empty: "The price is missing. If this row is a heading, put it in a Section column.",

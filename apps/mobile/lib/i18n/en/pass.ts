@@ -29,7 +29,7 @@ export const pass = {
 };
 
 export const passRefusals = {
-  not_shared: "The picture couldn’t be shared. Try again, or send a screenshot.",
+  not_shared: "The file couldn’t be shared. Free some storage and try again.",
   wallet_unavailable:
     "Wallet passes can’t be made at the moment. The QR code in the app still gets you in.",
 };

@@ -76,7 +76,7 @@ export const account: typeof en.account = {
       },
       work: {
         title: "Votre activité",
-        text: "Votre nom, vos services et vos surnoms, ainsi que les entrées, commandes et paiements que vous enregistrez. Votre établissement les voit.",
+        text: "Votre nom, vos services et vos surnoms, ainsi que les entrées, commandes et paiements que vous enregistrez. Votre établissement les voit. Les logos et visuels que vous importez sont publics.",
       },
       identifiers: {
         title: "Identifiants",
@@ -96,7 +96,5 @@ export const account: typeof en.account = {
 
 export const accountRefusals: typeof en.accountRefusals = {
   bill_unsettled:
-    "Une de vos additions est encore ouverte ou comporte un acompte. Soldez-la avec l’établissement, puis supprimez votre compte.",
-  export_not_saved:
-    "Cet appareil n’a pas pu enregistrer le fichier. Libérez de l’espace et réessayez.",
+    "Vous avez encore une table ouverte, une addition à régler ou un acompte. Demandez à l’établissement de tout solder et clôturer, puis supprimez votre compte.",
 };

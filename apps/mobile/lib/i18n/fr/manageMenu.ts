@@ -18,7 +18,6 @@ export const manageMenu: typeof en.manageMenu = {
     },
     import: "Importer",
     export: "Exporter",
-    exportFailed: "Impossible de créer le fichier. Réessayez.",
     reorder: "Classer",
     moveUp: "Monter {{name}}",
     moveDown: "Descendre {{name}}",
@@ -98,6 +97,8 @@ export const manageMenu: typeof en.manageMenu = {
       stray_quote: "Une cellule commence par un guillemet qui n’est pas refermé.",
       extra_cells:
         "Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets tout nom ou prix qui contient le séparateur.",
+      price_split:
+        "« {{value}} » ressemble à un prix coupé en deux par sa virgule. Écrivez le prix avec un point, comme 12.50 ou 12.00.",
       name_empty: "Il manque le nom.",
       too_long: "Un nom ou une rubrique ne peut pas dépasser 80 caractères.",
       price_empty:

@@ -32,7 +32,7 @@ export const pass: typeof en.pass = {
 };
 
 export const passRefusals: typeof en.passRefusals = {
-  not_shared: "Impossible de partager l’image. Réessayez ou envoyez une capture d’écran.",
+  not_shared: "Impossible de partager le fichier. Libérez de l’espace et réessayez.",
   wallet_unavailable:
     "L’ajout à Cartes est indisponible pour le moment. Le QR code de l’application vous permet toujours d’entrer.",
 };
