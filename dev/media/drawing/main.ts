@@ -2,7 +2,7 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium, type Page } from "@playwright/test";
-import { execa } from "execa";
+import { chromiumLaunchOptions } from "../../../scripts/chromium";
 import { covers } from "./covers";
 import { LOGO_SIZE, logos } from "./logos";
 import { GRAIN } from "./props";
@@ -35,8 +35,7 @@ async function render(page: Page, file: string, drawing: string, width: number, 
   throw new Error(`${file} has too much detail to fit in ${LARGEST_FILE_BYTES} bytes.`);
 }
 
-const { stdout: executablePath } = await execa("which", ["chromium"]);
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(chromiumLaunchOptions());
 try {
   const page = await browser.newPage();
   for (const [name, drawing] of Object.entries(logos)) {
