@@ -67,8 +67,14 @@ export async function commit<Outcome>(
     if (outcome.changed) await batch.commit();
     return outcome;
   }
-  const inTransaction = () =>
-    db.runTransaction((transaction) => attempt(transaction, transaction), { maxAttempts: 1 });
+  async function inTransaction() {
+    // Whoever lost a lock is most likely refused, and a plain read is enough to say so.
+    const rehearsal = contested.size > 0 ? await attempt(db.batch()) : undefined;
+    if (rehearsal?.changed === false) return rehearsal;
+    return db.runTransaction((transaction) => attempt(transaction, transaction), {
+      maxAttempts: 1,
+    });
+  }
 
   const { result } = await pRetry(transactional ? inTransaction : inBatch, {
     retries: RETRIES,

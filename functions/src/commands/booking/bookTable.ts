@@ -1,26 +1,33 @@
 import { bookTable } from "@banquette/domain/booking/bookTable";
-import { guestLockId, tableLockId } from "@banquette/domain/model/locks";
+import { LIMITS } from "@banquette/domain/limits";
 import { handle } from "../../runner/handler";
+import type { Reader } from "../../store/reader";
 import { newEntryCode } from "./newEntryCode";
+import { readLocks } from "./reads";
+
+/** The stored count only ever rises, so the query is needed only once it reaches the limit. */
+async function upcomingAtMost(reader: Reader, guestId: string, now: number) {
+  const { atMost = 0 } = (await reader.get("bookingCounts", guestId)) ?? {};
+  if (atMost < LIMITS.upcomingBookingsPerGuest) return atMost;
+  return reader.count("guestLocks", [
+    ["guestId", "==", guestId],
+    ["endsAt", ">", new Date(now)],
+  ]);
+}
 
 export const bookTableHandler = handle(bookTable, {
   // The event must not be cancelled, nor the table removed, between the read and the commit.
   transactional: true,
 
   async read(reader, { venueId, eventId, tableId }, { caller, now }) {
-    const [event, table, tableTaken, guestHasTable, upcomingBookings] = await Promise.all([
+    const [event, table, locks, upcomingBookings] = await Promise.all([
       reader.get("events", eventId),
       reader.get("tables", tableId),
-      reader.isTaken(`tableLocks/${tableLockId(eventId, tableId)}`),
-      reader.isTaken(`guestLocks/${guestLockId(eventId, caller.uid)}`),
-      reader.count("guestLocks", [
-        ["guestId", "==", caller.uid],
-        ["endsAt", ">", new Date(now)],
-      ]),
+      readLocks(reader, { eventId, tableId, guestId: caller.uid }),
+      upcomingAtMost(reader, caller.uid, now),
       reader.get("venues", venueId),
     ]);
     const venue = await reader.get("venues", event?.venueId);
-    const entryCode = newEntryCode();
-    return { venue, event, table, tableTaken, guestHasTable, upcomingBookings, entryCode };
+    return { ...locks, venue, event, table, upcomingBookings, entryCode: newEntryCode() };
   },
 });

@@ -1,6 +1,6 @@
 import { moveBooking } from "@banquette/domain/floor/moveBooking";
-import { tableLockId } from "@banquette/domain/model/locks";
 import { handle } from "../../runner/handler";
+import { readLocks } from "../booking/reads";
 import { readBill } from "../service/readBill";
 
 export const moveBookingHandler = handle(moveBooking, {
@@ -11,9 +11,10 @@ export const moveBookingHandler = handle(moveBooking, {
       readBill(reader, bookingId),
       reader.get("tables", tableId),
     ]);
-    const eventId = bill.booking?.eventId;
-    const tableTaken =
-      !!eventId && (await reader.isTaken(`tableLocks/${tableLockId(eventId, tableId)}`));
-    return { ...bill, table, tableTaken };
+    return {
+      ...bill,
+      table,
+      ...(await readLocks(reader, { eventId: bill.booking?.eventId, tableId })),
+    };
   },
 });

@@ -1,9 +1,7 @@
 import { releaseBooking } from "@banquette/domain/floor/releaseBooking";
 import { handle } from "../../runner/handler";
+import { readBooking } from "../booking/reads";
 
 export const releaseBookingHandler = handle(releaseBooking, {
-  async read(reader, { bookingId }) {
-    const booking = await reader.get("bookings", bookingId);
-    return { booking, event: await reader.get("events", booking?.eventId) };
-  },
+  read: readBooking,
 });

@@ -2,5 +2,9 @@ import { callWaiter } from "@banquette/domain/service/callWaiter";
 import { handle } from "../../runner/handler";
 
 export const callWaiterHandler = handle(callWaiter, {
-  read: async (reader, { bookingId }) => ({ booking: await reader.get("bookings", bookingId) }),
+  async read(reader, { bookingId }, { now }) {
+    const booking = await reader.get("bookings", bookingId);
+    const mayHaveEnded = booking && now >= booking.expectedEndAt;
+    return { booking, event: mayHaveEnded ? await reader.get("events", booking.eventId) : null };
+  },
 });

@@ -1,7 +1,7 @@
 import { recordRefund } from "@banquette/domain/till/recordRefund";
 import { handle } from "../../runner/handler";
-import { readBill } from "../service/readBill";
+import { readBillAndEvent } from "../service/readBill";
 
 export const recordRefundHandler = handle(recordRefund, {
-  read: (reader, { bookingId }) => readBill(reader, bookingId),
+  read: (reader, { bookingId }) => readBillAndEvent(reader, bookingId),
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { accept, refuse } from "../commands/decision";
+import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { isBookable } from "../events/schedule";
 import { amountCents, documentId, orDefault } from "../fields";
@@ -17,6 +17,7 @@ interface State {
   table: Table | null;
   tableTaken: boolean;
   guestHasTable: boolean;
+  /** Exact at the limit, and never too low below it. */
   upcomingBookings: number;
   entryCode: string;
 }
@@ -70,6 +71,7 @@ export const bookTable = defineCommand({
       entryCode,
       createdAt: now,
     });
-    return accept(occupy(booking, event), { bookingId: id, entryCode });
+    const counted = save("bookingCounts", { id: sender.id, atMost: state.upcomingBookings + 1 });
+    return accept([...occupy(booking, event), counted], { bookingId: id, entryCode });
   },
 });

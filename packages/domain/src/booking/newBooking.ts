@@ -30,11 +30,13 @@ export const newBooking = (event: VenueEvent, table: Table, particulars: Particu
   checkedInAt: null,
   admissions: [],
   entriesCount: 0,
+  orderIds: [],
   spendCents: 0,
   paidCents: 0,
   depositCents: 0,
   waivedCents: 0,
   lastCall: null,
+  expectedEndAt: event.endsAt,
 });
 
 export const lockTable = (eventId: string, tableId: string) =>

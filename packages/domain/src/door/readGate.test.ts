@@ -25,3 +25,12 @@ test("the next pass is read as soon as the 1.5-second pause is over", () => {
     ["B", 1_500],
   ]);
 });
+
+test("a pass held up while the door is busy is read once it is free", () => {
+  const isRead = createReadGate();
+  expect([isRead("B", 0, true), isRead("B", 500, true), isRead("B", 1_000)]).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});

@@ -10,12 +10,12 @@ export function createReadGate() {
   const lastSeenSinceRead = new Map<string, number>();
   let readAt = -Infinity;
 
-  return function isRead(code: string, now: number) {
+  return function isRead(code: string, now: number, paused = false) {
     for (const [held, seenAt] of lastSeenSinceRead) {
       if (now - seenAt >= GONE_AFTER) lastSeenSinceRead.delete(held);
     }
     const isHeld = lastSeenSinceRead.has(code);
-    const counts = !isHeld && now - readAt >= PAUSE_AFTER_READ;
+    const counts = !isHeld && !paused && now - readAt >= PAUSE_AFTER_READ;
     if (isHeld || counts) lastSeenSinceRead.set(code, now);
     if (counts) readAt = now;
     return counts;

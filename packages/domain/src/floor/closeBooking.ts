@@ -6,6 +6,12 @@ import { documentId } from "../fields";
 import { isLive, type Booking } from "../model/booking";
 import { amountDue, leftToMinimum } from "../service/ledger";
 
+export function obstacleToClosing(booking: Booking) {
+  if (!isLive(booking)) return "booking_closed";
+  if (amountDue(booking) !== 0) return "not_settled";
+  return leftToMinimum(booking) > 0 ? "under_minimum" : null;
+}
+
 export const closeBooking = defineCommand({
   type: "closeBooking",
   senders: ["waiter"],
@@ -13,9 +19,7 @@ export const closeBooking = defineCommand({
 
   rule({ booking }: { booking: Booking | null }) {
     if (!booking) return refuse("not_found");
-    if (!isLive(booking)) return refuse("booking_closed");
-    if (amountDue(booking) !== 0) return refuse("not_settled");
-    if (leftToMinimum(booking) > 0) return refuse("under_minimum");
-    return accept(release(booking, "closed"));
+    const obstacle = obstacleToClosing(booking);
+    return obstacle ? refuse(obstacle) : accept(release(booking, "closed"));
   },
 });

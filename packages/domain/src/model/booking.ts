@@ -27,6 +27,8 @@ export const bookingSchema = revisionSchema.extend({
     .array(z.object({ id: z.string(), nickname: z.string(), createdAt: instant }))
     .default([]),
   entriesCount: z.int(),
+  /** In the order that they reached the server. */
+  orderIds: z.array(z.string()).default([]),
   spendCents: z.int().default(0),
   paidCents: z.int().default(0),
   /** The part of `paidCents` that was paid ahead, and that the venue may keep on a no-show. */
@@ -35,6 +37,8 @@ export const bookingSchema = revisionSchema.extend({
   waivedCents: z.int().default(0),
   lastCall: callStateSchema.nullable().default(null),
   createdAt: instant,
+  /** The event's end when it was booked. Until then, a call or an order need not read the event. */
+  expectedEndAt: instant.default(0),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

@@ -6,7 +6,7 @@ import { correctionSchema } from "./correction";
 import { entrySchema } from "./entry";
 import { eventSchema } from "./event";
 import { areaSchema, tableSchema } from "./floor";
-import { guestLockSchema, tableLockSchema } from "./locks";
+import { bookingCountSchema, guestLockSchema, tableLockSchema } from "./locks";
 import { mediaSchema } from "./media";
 import { menuItemSchema } from "./menuItem";
 import { noticeSchema } from "./notice";
@@ -23,6 +23,7 @@ import { waiterCallSchema } from "./waiterCall";
 
 const schemas = {
   areas: areaSchema,
+  bookingCounts: bookingCountSchema,
   bookings: bookingSchema,
   cashUps: cashUpSchema,
   conflicts: conflictSchema,

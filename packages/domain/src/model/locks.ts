@@ -16,5 +16,8 @@ export const guestLockSchema = z.object({
   endsAt: instant,
 });
 
+/** The most upcoming bookings that a guest can have, keyed by the guest. */
+export const bookingCountSchema = z.object({ id: z.string(), atMost: z.int() });
+
 export const tableLockId = (eventId: string, tableId: string) => `${eventId}_${tableId}`;
 export const guestLockId = (eventId: string, guestId: string) => `${eventId}_${guestId}`;

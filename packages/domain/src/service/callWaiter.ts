@@ -2,8 +2,10 @@ import { clamp } from "es-toolkit/math";
 import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
+import { hasEnded } from "../events/schedule";
 import { documentId } from "../fields";
 import { bookingLinks, type Booking } from "../model/booking";
+import type { VenueEvent } from "../model/event";
 import { MINUTE } from "../time";
 
 const CALL_COOLDOWN = 2 * MINUTE;
@@ -19,9 +21,10 @@ export const callWaiter = defineCommand({
   senders: ["guest"],
   fields: z.object({ bookingId: documentId }),
 
-  rule({ booking }: { booking: Booking | null }, { id }, { now }) {
+  rule({ booking, event }: { booking: Booking | null; event: VenueEvent | null }, { id }, { now }) {
     if (!booking) return refuse("not_found");
     if (booking.status !== "checked_in") return refuse("not_checked_in");
+    if (event && hasEnded(event, now)) return refuse("booking_closed");
     if (openCall(booking)) return refuse("call_open");
     if (cooldownLeft(booking, now) > 0) return refuse("cooling_down");
 

@@ -31,7 +31,10 @@ export const isOpenOrder = (order: Order) =>
 
 /** What the order itself still asks for. A void or a comp asks for nothing. */
 export const chargeOf = (order: Order) =>
-  order.kind === "sale" ? linesTotal(standingLines(order)) : Math.max(0, order.totalCents);
+  Math.max(
+    0,
+    order.lines.reduce((left, line) => left - line.voidedQty * line.priceCents, order.totalCents),
+  );
 
 /** Payments cover orders as they reached the server. Returns the orders whose `paid` changes. */
 function repaid({ booking, orders }: Bill) {
@@ -74,7 +77,7 @@ export function postOrder(
     note: "",
     status: "served",
     paid: false,
-    sequence: booking.revision,
+    sequence: booking.orderIds.length,
     createdBy: sender.id,
     nickname: sender.nickname,
     conflict: null,
@@ -83,7 +86,11 @@ export function postOrder(
     statusChangedAt: now,
     ...fields,
   };
-  const charged = { ...booking, spendCents: booking.spendCents + order.totalCents };
+  const charged = {
+    ...booking,
+    orderIds: [...booking.orderIds, order.id],
+    spendCents: booking.spendCents + order.totalCents,
+  };
   return saveBill(charged, orders, amended ? [order, amended] : [order]);
 }
 

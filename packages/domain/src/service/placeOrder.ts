@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { accept, refuse } from "../commands/decision";
 import { defineCommand } from "../commands/define";
+import { hasEnded } from "../events/schedule";
 import { amountCents, documentId, orDefault, text } from "../fields";
 import { LIMITS } from "../limits";
 import { wasQuotable } from "../menu/prices";
@@ -23,7 +24,7 @@ export const orderNoteForm = z.object({ note: text(LIMITS.orderNoteLength) });
 interface State {
   booking: Booking | null;
   items: MenuItem[];
-  /** Needed only to judge a price that is no longer the current one. */
+  /** Needed only to judge an old price, or a guest's order past the expected end. */
   event: VenueEvent | null;
 }
 
@@ -64,6 +65,8 @@ export const placeOrder = defineCommand({
     // Staff may order before check-in, since the door may be offline.
     if (!byStaff && booking.status === "confirmed") return refuse("not_checked_in");
 
+    if (!byStaff && event && hasEnded(event, now)) return refuse("booking_closed");
+
     const priced = priceLines(
       command.lines,
       items.filter((item) => item.venueId === booking.venueId),
@@ -85,8 +88,8 @@ export const placeOrder = defineCommand({
         totalCents,
         status: byStaff && command.served ? "served" : "new",
         conflict,
-        // The bar serves the oldest first, so a guest's own clock must not move them up.
-        createdAt: byStaff ? command.madeAt : now,
+        // The bar serves the oldest first, so a phone's clock counts only for an order that waited.
+        createdAt: command.happened ? command.madeAt : now,
       },
       { command, sender, now },
     );

@@ -7,9 +7,16 @@ import { mayActAs } from "../model/profile";
 
 const stage = (status: OrderStatus) => orderStatusSchema.options.indexOf(status);
 
+export const BAR_STEPS: Record<OrderStatus, { onward?: OrderStatus; back?: OrderStatus }> = {
+  new: { onward: "preparing" },
+  preparing: { onward: "ready", back: "new" },
+  ready: { back: "preparing" },
+  served: {},
+};
+
 /** The bar moves an order one step either way; a waiter serves it from wherever it is. */
 const isMove = ({ from, to }: { from: OrderStatus; to: OrderStatus }) =>
-  from !== "served" && (to === "served" || Math.abs(stage(to) - stage(from)) === 1);
+  from !== "served" && (to === "served" || Object.values(BAR_STEPS[from]).includes(to));
 
 export const setOrderStatus = defineCommand({
   type: "setOrderStatus",

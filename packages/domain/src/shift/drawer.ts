@@ -1,6 +1,12 @@
 import { sumBy } from "es-toolkit/math";
+import type { RuleContext } from "../commands/define";
 import type { CashUp, Tally } from "../model/cashUp";
+import type { VenueEvent } from "../model/event";
 import type { Payment, PaymentMethod } from "../model/payment";
+
+/** Money that moves before the doors open belongs to no drawer of the night. */
+export const drawerFor = (event: VenueEvent, { sender, now }: RuleContext) =>
+  now < event.startsAt ? null : sender.id;
 
 export const expectedIn = ({ floatCents, takenCents }: Omit<Tally, "countedCents">) =>
   floatCents + takenCents;

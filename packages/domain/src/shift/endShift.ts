@@ -3,11 +3,11 @@ import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { amountCents, documentId } from "../fields";
+import { LIMITS } from "../limits";
 import type { CashUp } from "../model/cashUp";
 import type { Payment } from "../model/payment";
 import { mayActAs } from "../model/profile";
 import type { Shift } from "../model/shift";
-import { LIMITS } from "../limits";
 import { uncounted } from "./drawer";
 
 /** One person's records for one night. Changing role starts another shift on the same drawer. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { byStart, hasEnded } from "../events/schedule";
-import { documentId, text } from "../fields";
+import { documentId, orDefault, text } from "../fields";
 import { LIMITS } from "../limits";
 import type { VenueEvent } from "../model/event";
 import { mayActAs, staffRoleSchema } from "../model/profile";
@@ -28,12 +28,15 @@ export const startShift = defineCommand({
     eventId: documentId,
     role: staffRoleSchema,
     nickname: text(LIMITS.nicknameLength).min(1),
+    /** A manager goes back to a night that is long over, or cancelled, for its open bills. */
+    toSettle: orDefault(z.boolean(), false),
   }),
 
-  rule({ event }: { event: VenueEvent | null }, { id, role, nickname }, { sender, now }) {
+  rule({ event }: { event: VenueEvent | null }, { id, role, nickname, toSettle }, { sender, now }) {
     if (!event) return refuse("not_found");
     if (!mayActAs(sender, role)) return refuse("not_allowed");
-    if (!takesShifts(event, now)) return refuse("event_closed");
+    const settles = toSettle && role === "manager" && event.status !== "draft";
+    if (!settles && !takesShifts(event, now)) return refuse("event_closed");
 
     const shift: Shift = {
       id,

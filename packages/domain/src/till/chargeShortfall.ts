@@ -20,10 +20,12 @@ export const chargeShortfall = defineCommand({
     const conflict = !isLive(booking) ? "booking_closed" : isCurrent ? null : "shortfall_changed";
     if (conflict && !command.happened) return refuse(conflict);
 
+    // One line with no name, so that a manager can void it like any other.
+    const lines = [{ menuItemId: "", name: "", qty: 1, voidedQty: 0, priceCents: totalCents }];
     return accept(
       postOrder(
         { booking, orders },
-        { kind: "shortfall", totalCents, conflict },
+        { kind: "shortfall", lines, totalCents, conflict },
         { ...context, command },
       ),
       { conflict },

@@ -6,6 +6,7 @@ import { isLive } from "../model/booking";
 import type { VenueEvent } from "../model/event";
 import { paymentMethodSchema } from "../model/payment";
 import { postPayment, type BillState } from "../service/ledger";
+import { drawerFor } from "../shift/drawer";
 
 export const recordDeposit = defineCommand({
   type: "recordDeposit",
@@ -22,8 +23,7 @@ export const recordDeposit = defineCommand({
     if (booking.status === "checked_in") return refuse("party_inside");
 
     const { method, amountCents } = command;
-    // Once the doors are open, the money is in someone's pocket and must be counted.
-    const drawerId = context.now < event.startsAt ? null : context.sender.id;
+    const drawerId = drawerFor(event, context);
     return accept(
       postPayment(
         { booking, orders },

@@ -5,8 +5,11 @@ import { documentId } from "../fields";
 import { LIMITS } from "../limits";
 import type { Order } from "../model/order";
 import { mayActAs, type Profile } from "../model/profile";
-import { linesTotal, postOrder, type BillState } from "../service/ledger";
+import { linesTotal, postOrder, standingLines, type BillState } from "../service/ledger";
 import { correctionFields, explain } from "./correction";
+
+export const isVoidable = (order: Order) =>
+  order.kind !== "void" && standingLines(order).length > 0;
 
 /** Once the bar has started on it, a void costs the venue a drink. */
 export const mayVoid = (profile: Profile, order: Order) =>
@@ -25,8 +28,9 @@ export const voidOrder = defineCommand({
   }),
 
   rule({ booking, orders }: BillState, command, context) {
-    const order = orders.find(({ id, kind }) => id === command.orderId && kind === "sale");
+    const order = orders.find(({ id }) => id === command.orderId);
     if (!booking || !order) return refuse("not_found");
+    if (!isVoidable(order)) return refuse("already_corrected");
     if (command.quantities.length !== order.lines.length) return refuse("invalid_input");
     if (!mayVoid(context.sender, order)) return refuse("needs_manager");
 
