@@ -1,10 +1,8 @@
-import { FUNCTIONS_REGION } from "@banquette/domain/backend";
 import { start } from "@banquette/mobile/start";
 import { deviceServices } from "@/lib/device/services";
 import { createBackend } from "@/lib/firebase/backend";
-import { passServerOf } from "@/lib/firebase/passServer";
+import { passServerOf } from "@/lib/firebase/client";
 import { createMediaStore } from "@/lib/mediaStore";
-import { PORTS, PROJECT_ID } from "./addresses";
 import { connectToEmulators } from "./device/emulators";
 import { linkedServicesOrStandIns } from "./device/expoGo";
 import { fakePush } from "./device/fakePush";
@@ -15,12 +13,11 @@ import { DevPanel } from "./panel/DevPanel";
 
 const services = deviceServices();
 const client = connectToEmulators(stackHost, deviceName);
-const functionsUrl = `http://${stackHost}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;
-const uploads = createMediaStore(functionsUrl);
+const uploads = createMediaStore(client.functionsUrl);
 
 start({
   ...services,
-  ...linkedServicesOrStandIns(passServerOf(client, functionsUrl)),
+  ...linkedServicesOrStandIns(passServerOf(client)),
   storage: deviceName ? storageOfDevice(services.storage, deviceName) : services.storage,
   backend: createBackend(client),
   push: fakePush,

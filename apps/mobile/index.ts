@@ -2,8 +2,7 @@ import { FUNCTIONS_REGION } from "@banquette/domain/backend";
 import { linkedServices } from "@/lib/device/linkedServices";
 import { deviceServices } from "@/lib/device/services";
 import { createBackend } from "@/lib/firebase/backend";
-import { createFirebaseClient } from "@/lib/firebase/client";
-import { passServerOf } from "@/lib/firebase/passServer";
+import { createFirebaseClient, passServerOf } from "@/lib/firebase/client";
 import { createMediaStore } from "@/lib/mediaStore";
 import { start, startUnconfigured } from "./start";
 
@@ -16,11 +15,11 @@ const { EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId, EXPO_PUBLIC_FIREBASE_API_KEY
   settings;
 
 if (projectId && apiKey) {
-  const client = createFirebaseClient({ projectId, apiKey });
   const functionsUrl = `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`;
+  const client = createFirebaseClient({ projectId, apiKey, functionsUrl });
   start({
     ...deviceServices(),
-    ...linkedServices(passServerOf(client, functionsUrl)),
+    ...linkedServices(passServerOf(client)),
     backend: createBackend(client),
     // There is no push vendor: reminders are local, and notices come in the app and by email.
     push: { register: () => Promise.resolve(null), onReceive: () => () => {} },

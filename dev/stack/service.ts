@@ -1,6 +1,6 @@
-import { mkdirSync, openSync } from "node:fs";
 import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
+import { mkdirSync, openSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SetupError, type OnExit } from "./lifecycle";
 import { local } from "./paths";

@@ -9,7 +9,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { haptics } from "@/lib/device/haptics";
 import { useAct } from "./useAct";
-import { useApp } from "./useApp";
+import { useApp, useOnline } from "./useApp";
 import { useMoney } from "./useFormat";
 import { useGoBack } from "./useGoBack";
 import { useZodForm } from "./useZodForm";
@@ -21,6 +21,7 @@ const typedCharge = typedPayment.omit({ receivedCents: true });
 export function useCheckout(booking: Booking) {
   const { t } = useTranslation();
   const { toast } = useApp();
+  const online = useOnline();
   const money = useMoney();
   const goBack = useGoBack(`/staff/table/${booking.id}`);
   const request = useAct("recordPayment");
@@ -34,12 +35,17 @@ export function useCheckout(booking: Booking) {
 
   // Filled in at the tap and then left alone: an order arriving later is not on the card slip.
   const fillShareOf = (payers: number) =>
-    setValue("amountCents", money.typed(splitEvenly(dueCents, payers)[0] ?? 0), {
+    setValue("amountCents", money.typed(splitEvenly(Math.max(0, dueCents), payers)[0] ?? 0), {
       shouldValidate: true,
     });
 
+  // Offline, the table may have ordered more than this phone knows, and the money is real.
+  const mayInsist = !online && request.reason === "already_paid";
+
   const confirm = handleSubmit(async (fields) => {
-    const result = method && (await request.send({ ...fields, method, bookingId: booking.id }));
+    const result =
+      method &&
+      (await request.send({ ...fields, method, bookingId: booking.id, happened: mayInsist }));
     if (!method || !result?.ok) return;
     const changeCents = changeFor({ ...fields, method });
     const summary = [
@@ -61,6 +67,8 @@ export function useCheckout(booking: Booking) {
     method,
     people,
     dueCents,
+    mayInsist,
+    takesPayment: dueCents > 0 || request.sending || !online,
     /** The amount and the tip together, once both can be read. */
     owedCents: charge && charge.amountCents + charge.tipCents,
     changeCents: payment && method ? changeFor({ ...payment, method }) : null,

@@ -4,7 +4,8 @@ import { isEqual } from "es-toolkit/predicate";
 import { useRef } from "react";
 import type { z } from "zod";
 import { isCallFailure, type CallFailure } from "@/lib/backend";
-import { useApp } from "./useApp";
+import type { Attempt } from "@/lib/unansweredCommands";
+import { useAccount, useApp } from "./useApp";
 import { useRequest, type Worded } from "./useRequest";
 
 /** Sends a command that needs the server. A retry keeps its id, so it cannot count twice. */
@@ -13,20 +14,28 @@ export function useCommand<Fields extends z.ZodType<unknown, object>, Answer ext
   onAccepted?: () => void,
 ) {
   const { connection, services } = useApp();
-  const unanswered = useRef<{ id: string; fields: z.input<Fields> }[]>([]);
+  const unanswered = useAccount()?.unanswered;
+  /** What "Try again" stands for, however long it has been on screen. */
+  const offered = useRef<Attempt>(undefined);
 
   return useRequest(async (fields: z.input<Fields>) => {
-    const earlier = unanswered.current.find((attempt) => isEqual(attempt.fields, fields));
-    const id = earlier?.id ?? services.newId();
+    const earlier = isEqual(offered.current?.fields, fields)
+      ? offered.current
+      : unanswered?.like(type, fields);
+    const attempt = earlier ?? { id: services.newId(), type, fields };
     const reply = await connection.call("command", {
       ...fields,
       type,
-      id,
+      id: attempt.id,
       madeAt: services.clock.now(),
     });
-    const others = unanswered.current.filter((attempt) => attempt !== earlier);
-    unanswered.current = isCallFailure(reply) ? [...others, { id, fields }] : others;
-    if (reply.ok) onAccepted?.();
+
+    offered.current = isCallFailure(reply) ? attempt : undefined;
+    if (offered.current) unanswered?.add(attempt);
+    if (reply.ok) {
+      unanswered?.forget(type);
+      onAccepted?.();
+    }
     // The server answers with this command's own rule.
     return reply as Answer | GeneralRefusal | CallFailure;
   });

@@ -21,6 +21,8 @@ export interface Verdict {
   offline: boolean;
   /** The commands behind it, which Undo takes back. */
   ids: string[];
+  /** From "+1", "All in" or the guest list, rather than from a pass. */
+  byButton?: boolean;
   party?: { bookingId: string; entriesCount: number; partySize: number };
 }
 
@@ -29,15 +31,20 @@ export function toneOf({ kind }: Pick<Verdict, "kind">) {
   return kind === "undecided" || kind === "undone" ? "caution" : "bad";
 }
 
+/** Offline an answer is instant, so a double tap's second half would be a second person. */
+const DOUBLE_TAP = 400;
+
 /** The door's actions, and its latest verdict. */
 export function useDoor() {
   const { outbox } = useStaff();
   const { act, store, shift } = useWorkingNight();
   const [verdict, setVerdict] = useState<Verdict | null>(null);
   const busy = useRef(false);
+  const lastTap = useRef({ key: "", at: 0 });
 
   function show(next: Pick<Verdict, "kind"> & Partial<Verdict>) {
     haptics[toneOf(next)]();
+    if (toneOf(next) === "bad") haptics.buzz();
     setVerdict((last) => ({ offline: false, ids: [], ...next, turn: (last?.turn ?? 0) + 1 }));
   }
 
@@ -50,7 +57,7 @@ export function useDoor() {
     });
   }
 
-  async function admit(typed: string, people: number) {
+  async function admit(typed: string, { people = 1, byButton = false } = {}) {
     if (!isWellFormedEntryCode(typed)) return show({ kind: "unknown_code" });
     const code = normalizeEntryCode(typed);
     const bookingId = store.getState().bookings.find(({ entryCode }) => entryCode === code)?.id;
@@ -69,6 +76,7 @@ export function useDoor() {
       kind: result.ok ? "valid" : sync === "undecided" ? "undecided" : result.reason,
       offline: sync !== "done",
       ids: shown.map(({ id }) => id),
+      byButton,
       party: "partySize" in result ? result : undefined,
     });
   }
@@ -82,8 +90,16 @@ export function useDoor() {
 
   return {
     verdict,
-    dismiss: () => setVerdict(null),
-    admit: (code: string, people = 1) => alone(() => admit(code, people)),
+    /** Whether the next pass must wait. */
+    isOccupied: () => busy.current || verdict?.kind === "undecided",
+    scan: (code: string) => alone(() => admit(code)),
+
+    async admit(code: string, people = 1) {
+      const [last, tap] = [lastTap.current, { key: `${code}/${people}`, at: performance.now() }];
+      if (last.key === tap.key && tap.at - last.at < DOUBLE_TAP) return;
+      lastTap.current = tap;
+      await alone(() => admit(code, { people, byButton: true }));
+    },
 
     letIn: ({ ids }: Verdict) =>
       alone(async () => {

@@ -1,3 +1,5 @@
+import type { VenueEvent } from "@banquette/domain/model/event";
+import { byLabel } from "@banquette/domain/model/floor";
 import {
   currentEvents,
   eventById,
@@ -6,8 +8,6 @@ import {
   venueById,
   venueTables,
 } from "@/lib/firebase/queries/catalogue";
-import type { VenueEvent } from "@banquette/domain/model/event";
-import { byLabel } from "@banquette/domain/model/floor";
 import { allOf, useLive, useLiveDoc } from "./useLive";
 
 export const useCurrentEvents = (venueId: string | null, now: number) =>

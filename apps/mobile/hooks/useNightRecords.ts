@@ -1,5 +1,5 @@
-import { wholeNight } from "@/lib/firebase/queries/night";
 import { eventById } from "@/lib/firebase/queries/catalogue";
+import { wholeNight } from "@/lib/firebase/queries/night";
 import { allOf, useLive, useLiveDoc } from "./useLive";
 import { useStaff } from "./useStaff";
 

@@ -1,9 +1,5 @@
-import { mayActAs } from "@banquette/domain/model/profile";
 import { useStore } from "zustand";
-import { openConflicts } from "@/lib/firebase/queries/staff";
 import { disagreement, isSetAside, type OutboxEntry } from "@/lib/outbox/entry";
-import { useLive } from "./useLive";
-import { useProfile } from "./useProfile";
 import { useStaff } from "./useStaff";
 
 export function useOutbox() {
@@ -24,15 +20,3 @@ export const useIsPending = (matches: (command: OutboxEntry["command"]) => boole
   useStore(useStaff().outbox.store, ({ entries }) =>
     entries.some(({ answeredBy, reply, command }) => answeredBy && !reply && matches(command)),
   );
-
-/** Whether the account manages the venue, whatever role it works tonight. */
-export function useIsManager() {
-  const { data: profile } = useProfile();
-  return !!profile && mayActAs(profile, "manager");
-}
-
-/** The venue's unsettled conflicts, for a manager. */
-export function useOpenConflicts() {
-  const { venueId } = useStaff();
-  return useLive(useIsManager() ? openConflicts(venueId) : null).data ?? [];
-}

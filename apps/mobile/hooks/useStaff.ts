@@ -1,7 +1,6 @@
 import { createContext, use } from "react";
 import { useStore } from "zustand";
-import type { Night } from "@/lib/outbox/night";
-import type { WorkingNight } from "@/lib/outbox/workNight";
+import type { NightView, WorkingNight } from "@/lib/outbox/workNight";
 import type { StaffAccount } from "@/store/account";
 
 // Provided by the staff layouts, so that a screen on its way out never sees them vanish.
@@ -25,5 +24,5 @@ export function useWorkingNight() {
 }
 
 /** Part of the night, with this phone's pending actions applied. */
-export const useNight = <Part>(select: (night: Night) => Part) =>
+export const useNight = <Part>(select: (night: NightView) => Part) =>
   useStore(useWorkingNight().store, select);

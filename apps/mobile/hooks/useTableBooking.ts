@@ -5,8 +5,8 @@ import type { Table } from "@banquette/domain/model/floor";
 import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "@/lib/device/haptics";
-import { useCommand } from "./useCommand";
 import { useAccount } from "./useApp";
+import { useCommand } from "./useCommand";
 import { useProfile } from "./useProfile";
 import { useZodForm } from "./useZodForm";
 

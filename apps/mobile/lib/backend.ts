@@ -52,7 +52,7 @@ export interface OwnDocuments {
 }
 
 export interface Backend extends OwnDocuments {
-  call(name: Callable, payload: object): Promise<Reply | CallFailure>;
+  call(name: Callable, payload: object, signal: AbortSignal): Promise<Reply | CallFailure>;
   listen<Name extends CollectionName>(
     query: LiveQuery<Name>,
     observer: QueryObserver<Documents[Name]>,

@@ -25,6 +25,7 @@ export function createConnection({
   let linked = true;
   let foreground = true;
   let heardAt = 0;
+  let changedAt = clock.now();
   let callsMade = 0;
   let latestVerdict = 0;
   let cancelProbe: Unsubscribe | undefined;
@@ -44,6 +45,7 @@ export function createConnection({
   function setOnline(online: boolean) {
     if (online === store.getState().online) return;
     if (online) reconnect();
+    changedAt = clock.now();
     store.setState({ online });
   }
 
@@ -53,7 +55,14 @@ export function createConnection({
     timeout = CALL_TIMEOUT,
   ): Promise<Reply | CallFailure> {
     const turn = ++callsMade;
-    const reply = await orAfter(clock, timeout, backend.call(name, payload), UNREACHABLE);
+    const request = new AbortController();
+    const reply = await orAfter(
+      clock,
+      timeout,
+      backend.call(name, payload, request.signal),
+      UNREACHABLE,
+    );
+    if (reply === UNREACHABLE) request.abort();
     const heard = reply.ok || reply.reason !== "unreachable";
     if (heard) heardAt = clock.now();
     // A call that hung since before the last answer says nothing of the present.
@@ -80,7 +89,13 @@ export function createConnection({
   });
   probeIn(0);
 
-  return { store, call, isOnline: () => store.getState().online, heardAt: () => heardAt };
+  return {
+    store,
+    call,
+    isOnline: () => store.getState().online,
+    onlineFor: () => (store.getState().online ? clock.now() - changedAt : 0),
+    heardAt: () => heardAt,
+  };
 }
 
 export type Connection = ReturnType<typeof createConnection>;

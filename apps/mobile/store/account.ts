@@ -2,9 +2,11 @@ import type { Identity } from "@/lib/backend";
 import type { Connection } from "@/lib/connection";
 import { ownProfile } from "@/lib/firebase/queries/account";
 import { createLive, type Live } from "@/lib/live/live";
+import { findLeftBehind } from "@/lib/outbox/leftBehind";
 import { openOutbox } from "@/lib/outbox/outbox";
 import type { Services } from "@/lib/services";
 import type { Shelf } from "@/lib/storage/shelf";
+import { createUnansweredCommands } from "@/lib/unansweredCommands";
 import { createShiftStore } from "./shiftStore";
 
 export interface AccountDependencies extends Pick<Services, "backend" | "clock" | "newId"> {
@@ -23,14 +25,13 @@ export async function openAccount(identity: Identity, dependencies: AccountDepen
   const { feed: profile } = live.hold(ownProfile(identity.userId));
 
   async function openStaff(venueId: string) {
-    const outbox = openOutbox({
-      ...dependencies,
-      shelf: dependencies.shelf.section(`outbox/${identity.userId}`),
-    });
+    const outboxes = dependencies.shelf.section("outbox");
+    const outbox = openOutbox({ ...dependencies, shelf: outboxes.section(identity.userId) });
     await outbox.loaded;
     return {
       venueId,
       outbox,
+      leftBehind: await findLeftBehind(outboxes, identity.userId),
       shifts: await createShiftStore({ ...dependencies, shelf, live, outbox }),
     };
   }
@@ -41,6 +42,7 @@ export async function openAccount(identity: Identity, dependencies: AccountDepen
     shelf,
     live,
     profile: profile.state,
+    unanswered: createUnansweredCommands(dependencies),
     staff,
     stopListening() {
       staff?.shifts.store.getState().night?.close();

@@ -17,13 +17,17 @@ export async function createShiftStore(dependencies: Dependencies) {
     night: stored ? workNight(stored, dependencies) : null,
   }));
 
+  function setOwnTables(tableIds: string[]) {
+    store.setState({ ownTableIds: tableIds });
+    void shelf.write("ownTables", tableIds);
+  }
+
   return {
     store,
-    toggleOwnTable(tableId: string) {
-      store.setState(({ ownTableIds }) => ({ ownTableIds: xor(ownTableIds, [tableId]) }));
-      void shelf.write("ownTables", store.getState().ownTableIds);
-    },
+    toggleOwnTable: (tableId: string) => setOwnTables(xor(store.getState().ownTableIds, [tableId])),
     async switchTo(shift: Shift | null) {
+      // Last night's choice would silence tonight's calls.
+      if (shift?.eventId !== store.getState().night?.shift.eventId) setOwnTables([]);
       await shelf.write("shift", shift);
       store.getState().night?.close();
       store.setState({ night: shift && workNight(shift, dependencies) });

@@ -9,6 +9,11 @@ jest.mock("react-native-wallet-manager", () => ({
   canAddPasses: jest.fn(async () => true),
   addPassFromUrl: jest.fn(async () => true),
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-brightness", () => ({
   getBrightnessAsync: jest.fn(async () => 0.3),
   setBrightnessAsync: jest.fn(async () => {}),

@@ -1,5 +1,6 @@
 import type { Order, OrderStatus } from "@banquette/domain/model/order";
 import { standingLines } from "@banquette/domain/service/ledger";
+import { BAR_STEPS } from "@banquette/domain/service/setOrderStatus";
 import { MINUTE } from "@banquette/domain/time";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useTheme } from "@/hooks/useTheme";
 import { radii, sizes, space } from "@/lib/design/tokens";
-import { describeLine, STATUS_TONES } from "../orders/OrderCard";
+import { describeLine, STATUS_TONES } from "../orders/orderWords";
 import { surfaces } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
@@ -16,8 +17,6 @@ import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 import { TicketAge } from "./TicketAge";
 
-const ONWARD: Partial<Record<OrderStatus, OrderStatus>> = { new: "preparing", preparing: "ready" };
-const BACK: Partial<Record<OrderStatus, OrderStatus>> = { preparing: "new", ready: "preparing" };
 /** Longer than this on an offline phone, and the waiter may have fetched it by voice. */
 const LATE_AFTER = MINUTE;
 
@@ -32,7 +31,7 @@ export const BarTicket = memo(function BarTicket({ order, takenAt, onMove }: Pro
   const tone = STATUS_TONES[order.status];
   const borderColor = useTheme()[tone].solid;
   const pending = useIsPending((command) => "orderId" in command && command.orderId === order.id);
-  const [onward, back] = [ONWARD[order.status], BACK[order.status]];
+  const { onward, back } = BAR_STEPS[order.status];
 
   return (
     <View style={styles.fill}>

@@ -17,7 +17,10 @@ export function StockScreen() {
   const menu = useLive(venueMenu(useStaff().venueId));
   return (
     <Screen title={t("bar.stock")} header={<BackHeader title={t("bar.stock")} parent="/staff" />}>
-      <MenuList menu={menu} renderItem={(item) => <StockRow key={item.id} item={item} />} />
+      <MenuList
+        menu={menu}
+        renderItem={(item) => <StockRow key={`${item.id}/${item.available}`} item={item} />}
+      />
     </Screen>
   );
 }

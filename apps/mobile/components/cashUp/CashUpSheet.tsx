@@ -3,7 +3,7 @@ import { paymentMethodSchema, type PaymentMethod } from "@banquette/domain/model
 import { typedAmount } from "@banquette/domain/money";
 import { typedOptionalAmount } from "@banquette/domain/service/typedPayment";
 import { endShift } from "@banquette/domain/shift/endShift";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -26,10 +26,12 @@ interface Props {
   eventId: string;
   staffId: string;
   taken: Record<PaymentMethod, number>;
+  /** Shown in place of the form until the takings are known: a count cannot be made again. */
+  notLoaded?: ReactNode;
   onClose: (ended: boolean) => void;
 }
 
-export function CashUpSheet({ title, eventId, staffId, taken, onClose }: Props) {
+export function CashUpSheet({ title, eventId, staffId, taken, notLoaded, onClose }: Props) {
   const { t } = useTranslation();
   const money = useMoney();
   const request = useCommand(endShift);
@@ -64,7 +66,12 @@ export function CashUpSheet({ title, eventId, staffId, taken, onClose }: Props) 
         cashUp ? (
           <Button label={t("common.done")} onPress={close} />
         ) : (
-          <SubmitButton label={t("cashUp.end")} request={request} onPress={end} />
+          <SubmitButton
+            label={t("cashUp.end")}
+            request={request}
+            disabled={!!notLoaded}
+            onPress={end}
+          />
         )
       }
     >
@@ -75,29 +82,31 @@ export function CashUpSheet({ title, eventId, staffId, taken, onClose }: Props) 
           ))}
         </Card>
       ) : (
-        <>
-          <FormField
-            control={control}
-            name="floatCents"
-            kind="amount"
-            label={t("cashUp.float")}
-            hint={t("cashUp.floatHint")}
-          />
-          <FormField
-            control={control}
-            name="cashCents"
-            kind="amount"
-            label={t("cashUp.cash.counted")}
-            hint={expected(floatCents + taken.cash)}
-          />
-          <FormField
-            control={control}
-            name="cardCents"
-            kind="amount"
-            label={t("cashUp.card.counted")}
-            hint={expected(taken.card)}
-          />
-        </>
+        notLoaded || (
+          <>
+            <FormField
+              control={control}
+              name="floatCents"
+              kind="amount"
+              label={t("cashUp.float")}
+              hint={t("cashUp.floatHint")}
+            />
+            <FormField
+              control={control}
+              name="cashCents"
+              kind="amount"
+              label={t("cashUp.cash.counted")}
+              hint={expected(floatCents + taken.cash)}
+            />
+            <FormField
+              control={control}
+              name="cardCents"
+              kind="amount"
+              label={t("cashUp.card.counted")}
+              hint={expected(taken.card)}
+            />
+          </>
+        )
       )}
     </FormSheet>
   );

@@ -2,12 +2,13 @@ import { mayActAs } from "@banquette/domain/model/profile";
 import { uncounted } from "@banquette/domain/shift/drawer";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useLive } from "@/hooks/useLive";
+import { allOf, useLive } from "@/hooks/useLive";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useProfile } from "@/hooks/useProfile";
 import { useStaff, useWorkingNight } from "@/hooks/useStaff";
 import { drawerCashUps, drawerPayments } from "@/lib/firebase/queries/night";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { NotLoaded } from "../ui/NotLoaded";
 import { CashUpSheet } from "./CashUpSheet";
 
 export function EndShiftSheet({ onClose }: { onClose: () => void }) {
@@ -18,12 +19,10 @@ export function EndShiftSheet({ onClose }: { onClose: () => void }) {
   const { data: profile } = useProfile();
   const { unsent, damaged } = useOutbox();
   const takesPayments = !!profile && mayActAs(profile, "waiter");
-  const { data: payments = [] } = useLive(
-    takesPayments ? drawerPayments(shift, shift.staffId) : null,
-  );
-  const { data: cashUps = [] } = useLive(
-    takesPayments ? drawerCashUps(shift, shift.staffId) : null,
-  );
+  const drawer = allOf({
+    payments: useLive(takesPayments ? drawerPayments(shift, shift.staffId) : null),
+    cashUps: useLive(takesPayments ? drawerCashUps(shift, shift.staffId) : null),
+  });
   const count = unsent.length + damaged.length;
 
   function showUnsent() {
@@ -46,10 +45,11 @@ export function EndShiftSheet({ onClose }: { onClose: () => void }) {
   }
   return (
     <CashUpSheet
+      notLoaded={takesPayments && !drawer.data && <NotLoaded load={drawer} shape={[96, 96, 96]} />}
       title={t("cashUp.title")}
       eventId={shift.eventId}
       staffId={shift.staffId}
-      taken={uncounted(shift.staffId, { payments, cashUps })}
+      taken={uncounted(shift.staffId, drawer.data ?? { payments: [], cashUps: [] })}
       onClose={(ended) => (ended ? void shifts.switchTo(null) : onClose())}
     />
   );

@@ -42,8 +42,8 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
             ? t(`checkout.confirm.${method}`, { amount: money.exact(owedCents) })
             : t("checkout.confirm.plain")
         }
-        request={request}
-        disabled={!method || isShort || (dueCents <= 0 && !request.sending)}
+        request={checkout.mayInsist ? { ...request, error: t("checkout.insist") } : request}
+        disabled={!method || isShort || !checkout.takesPayment}
         onPress={confirm}
       />
     </>

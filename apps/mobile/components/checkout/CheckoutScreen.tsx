@@ -1,9 +1,9 @@
-import { chargeOf, standingLines, type Bill } from "@banquette/domain/service/ledger";
+import { chargeOf, type Bill } from "@banquette/domain/service/ledger";
 import { sortBy } from "es-toolkit/array";
 import { useTranslation } from "react-i18next";
 import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCheckout } from "@/hooks/useCheckout";
-import { describeLine } from "../orders/OrderCard";
+import { describeOrder } from "../orders/orderWords";
 import { SyncButton } from "../sync/SyncButton";
 import { AmountRow } from "../ui/AmountRow";
 import { BackHeader } from "../ui/BackHeader";
@@ -25,7 +25,6 @@ export function CheckoutScreen({ booking, orders }: Bill) {
     ["sequence"],
   );
   const title = t("checkout.titleFor", { label: booking.tableLabel });
-  const takesPayment = checkout.dueCents > 0 || checkout.request.sending;
 
   return (
     <Screen
@@ -37,7 +36,7 @@ export function CheckoutScreen({ booking, orders }: Bill) {
     >
       <ScrollBody>
         <ShortfallCard booking={booking} />
-        {takesPayment ? (
+        {checkout.takesPayment ? (
           <PaymentForm checkout={checkout} />
         ) : (
           <Callout tone="good" text={t("checkout.nothingDue")} />
@@ -46,15 +45,7 @@ export function CheckoutScreen({ booking, orders }: Bill) {
           <Section label={t("checkout.unpaid")}>
             <Card>
               {unpaid.map((order) => (
-                <AmountRow
-                  key={order.id}
-                  label={
-                    order.kind === "sale"
-                      ? standingLines(order).map(describeLine).join(", ")
-                      : t(`orders.kind.${order.kind}`)
-                  }
-                  cents={chargeOf(order)}
-                />
+                <AmountRow key={order.id} label={describeOrder(order, t)} cents={chargeOf(order)} />
               ))}
             </Card>
           </Section>

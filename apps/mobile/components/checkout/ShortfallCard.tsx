@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useAct } from "@/hooks/useAct";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
-import { useIsManager } from "@/hooks/useOutbox";
+import { useIsManager } from "@/hooks/useManager";
 import { useTheme } from "@/hooks/useTheme";
 import { ReasonSheet } from "../tablePanel/more/ReasonSheet";
 import { Button } from "../ui/Button";

@@ -4,7 +4,7 @@ import type { Door, Verdict } from "@/hooks/useDoor";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 
-/** The rest of a party is let in from the first scan, without showing the pass again. */
+/** The rest of a party comes in on the first scan. Buttons keep their places under a quick thumb. */
 export function PartyActions({
   verdict,
   booking,
@@ -15,32 +15,38 @@ export function PartyActions({
   door: Door;
 }) {
   const { t } = useTranslation();
+  const { entriesCount, partySize, entryCode } = booking;
   const isValid = verdict.kind === "valid";
-  const outside = isValid ? booking.partySize - booking.entriesCount : 0;
-  const wereInBefore = isValid
-    ? booking.entriesCount > verdict.ids.length
-    : ["already_entered", "booking_closed"].includes(verdict.kind) && booking.entriesCount > 0;
-  if (outside === 0 && !wereInBefore) return null;
+  const isSpent = verdict.kind === "already_entered" || verdict.kind === "booking_closed";
+  const wereInBefore = isValid ? !verdict.byButton && entriesCount > 1 : entriesCount > 0;
+  const outside = partySize - entriesCount;
+  if (!isValid && !(isSpent && wereInBefore)) return null;
 
   return (
     <Row>
-      {wereInBefore && (
-        <Button
-          fill
-          variant="secondary"
-          label={t("door.reentry")}
-          onPress={() => door.reenter(verdict, booking)}
-        />
-      )}
-      {outside > 0 && (
-        <Button fill variant="secondary" label="+1" onPress={() => door.admit(booking.entryCode)} />
-      )}
-      {outside > 1 && (
-        <Button
-          fill
-          label={t("door.allIn")}
-          onPress={() => door.admit(booking.entryCode, outside)}
-        />
+      <Button
+        fill
+        variant="secondary"
+        label={t("door.reentry")}
+        disabled={!wereInBefore}
+        onPress={() => door.reenter(verdict, booking)}
+      />
+      {isValid && (
+        <>
+          <Button
+            fill
+            variant="secondary"
+            label="+1"
+            disabled={outside === 0}
+            onPress={() => door.admit(entryCode, 1)}
+          />
+          <Button
+            fill
+            label={t("door.allIn")}
+            disabled={outside === 0}
+            onPress={() => door.admit(entryCode, outside)}
+          />
+        </>
       )}
     </Row>
   );

@@ -20,7 +20,6 @@ import { Sheet } from "../ui/Sheet";
 import { CameraPrompt } from "./CameraPrompt";
 import { CodeEntry } from "./CodeEntry";
 import { Headcount } from "./Headcount";
-import { NotTonightWarning } from "./NotTonightWarning";
 import { PassCamera } from "./PassCamera";
 import { VerdictCard } from "./VerdictCard";
 import { VerdictFlash } from "./VerdictFlash";
@@ -42,7 +41,7 @@ export function ScannerScreen() {
 
   function check(code: string) {
     setTyping(false);
-    if (!mustDecide) void door.admit(code);
+    void door.scan(code);
   }
 
   return (
@@ -50,7 +49,7 @@ export function ScannerScreen() {
       {camera.state === "ready" && (
         <PassCamera
           torch={torch}
-          onSighting={(code) => isRead(code, performance.now()) && check(code)}
+          onSighting={(code) => isRead(code, performance.now(), door.isOccupied()) && check(code)}
           onFailure={camera.fail}
         />
       )}
@@ -58,7 +57,6 @@ export function ScannerScreen() {
         <Column gap="sm" style={column}>
           <StaffHeader />
           <Headcount />
-          <NotTonightWarning />
         </Column>
       </View>
       <Column fill justify="center">

@@ -7,18 +7,7 @@ import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-
-export const STATUS_TONES = {
-  new: "info",
-  preparing: "caution",
-  ready: "good",
-  served: "neutral",
-} as const;
-
-export const describeLine = ({ qty, name }: { qty: number; name: string }) => `${qty} × ${name}`;
-
-export const newestFirst = (orders: Order[]) =>
-  [...orders].sort((a, b) => b.createdAt - a.createdAt);
+import { describeLine, STATUS_TONES } from "./orderWords";
 
 interface Props {
   order: Order;
@@ -50,11 +39,13 @@ export function OrderCard({ order, time, children }: Props) {
         <Text variant="section">{money.exact(order.totalCents)}</Text>
       </Row>
       <Column>
-        {order.lines.map((line, index) => (
-          <Text key={index} variant="row">
-            {describeLine(line)}
-          </Text>
-        ))}
+        {order.lines
+          .filter(({ name }) => name !== "")
+          .map((line, index) => (
+            <Text key={index} variant="row">
+              {describeLine(line)}
+            </Text>
+          ))}
         {order.note !== "" && <Text ink="copy">{t("orders.quoted", { note: order.note })}</Text>}
         <Text
           variant="meta"

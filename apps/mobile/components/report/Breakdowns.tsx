@@ -4,7 +4,7 @@ import { amountDue } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useVenue } from "@/hooks/useVenue";
-import { describeLine } from "../orders/OrderCard";
+import { describeLine } from "../orders/orderWords";
 import { AmountRow } from "../ui/AmountRow";
 import { Column } from "../ui/Layout";
 import { ProgressBar } from "../ui/ProgressBar";

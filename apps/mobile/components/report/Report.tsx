@@ -19,6 +19,7 @@ import { ExportButton } from "./ExportButton";
 import { Headline } from "./Headline";
 import { LedgerTotals } from "./LedgerTotals";
 import { ReportSection } from "./ReportSection";
+import { SettleBillsButton } from "./SettleBillsButton";
 
 export function Report({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ export function Report({ eventId }: { eventId: string }) {
         <Column gap="gutter" style={styles.column}>
           <LedgerTotals totals={report.totals} />
           <OpenBills report={report} />
+          {report.openBills.length > 0 && <SettleBillsButton eventId={eventId} />}
           <TopItems report={report} />
         </Column>
         <Column gap="gutter" style={styles.column}>

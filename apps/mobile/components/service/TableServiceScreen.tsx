@@ -5,7 +5,8 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useLive } from "@/hooks/useLive";
 import { useNow } from "@/hooks/useNow";
 import { ownOrders } from "@/lib/firebase/queries/account";
-import { newestFirst, OrderCard } from "../orders/OrderCard";
+import { OrderCard } from "../orders/OrderCard";
+import { newestFirst } from "../orders/orderWords";
 import { BackHeader } from "../ui/BackHeader";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -49,7 +50,7 @@ export function TableServiceScreen({ pass }: { pass: Pass }) {
         header={
           <Column gap="md">
             <Callout tone="info" text={booking.status === "confirmed" && t("service.notYet")} />
-            {isSeated && <CallWaiterButton booking={booking} />}
+            {isSeated && <CallWaiterButton key={booking.lastCall?.id} booking={booking} />}
             <SpendCard booking={booking} />
           </Column>
         }

@@ -4,6 +4,7 @@ import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { SyncButton } from "../sync/SyncButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
+import { ShiftWarning } from "./ShiftWarning";
 
 /** Who is working, as what, on which night, and whether their work has reached the server. */
 export function StaffHeader({ action }: { action?: ReactNode }) {
@@ -11,19 +12,22 @@ export function StaffHeader({ action }: { action?: ReactNode }) {
   const { role, nickname } = useWorkingNight().shift;
   const title = useNight((night) => night.event?.title);
   return (
-    <Row>
-      <Column fill>
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={1}
-        >{`${t(`staff.role.${role}`)} · ${nickname}`}</Text>
-        <Text variant="meta" ink="copy" numberOfLines={1}>
-          {title}
-        </Text>
-      </Column>
-      {action}
-      <SyncButton />
-    </Row>
+    <Column gap="sm">
+      <Row>
+        <Column fill>
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={1}
+          >{`${t(`staff.role.${role}`)} · ${nickname}`}</Text>
+          <Text variant="meta" ink="copy" numberOfLines={1}>
+            {title}
+          </Text>
+        </Column>
+        {action}
+        <SyncButton />
+      </Row>
+      <ShiftWarning />
+    </Column>
   );
 }

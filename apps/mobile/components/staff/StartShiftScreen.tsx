@@ -3,14 +3,13 @@ import { mayActAs, staffRoleSchema, type StaffRole } from "@banquette/domain/mod
 import { shiftChoices, startShift } from "@banquette/domain/shift/startShift";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCommand } from "@/hooks/useCommand";
 import { useCurrentEvents } from "@/hooks/useEvents";
 import { useVenueTime } from "@/hooks/useFormat";
-import { useStartOver } from "@/hooks/useGoBack";
 import { allOf } from "@/hooks/useLive";
 import { useNow } from "@/hooks/useNow";
 import { useProfile } from "@/hooks/useProfile";
 import { useStaff } from "@/hooks/useStaff";
+import { useStartShift } from "@/hooks/useStartShift";
 import { useVenue } from "@/hooks/useVenue";
 import { useZodForm } from "@/hooks/useZodForm";
 import { EmptyState } from "../ui/EmptyState";
@@ -31,9 +30,8 @@ import { WorkplaceHeader } from "./WorkplaceHeader";
 
 export function StartShiftScreen() {
   const { t } = useTranslation();
-  const startOver = useStartOver();
   const now = useNow();
-  const { venueId, shifts } = useStaff();
+  const { venueId } = useStaff();
   const load = allOf({
     venue: useVenue(),
     profile: useProfile(),
@@ -41,7 +39,7 @@ export function StartShiftScreen() {
   });
   const { venue, profile, events = [] } = load.data ?? {};
   const time = useVenueTime(venue);
-  const request = useCommand(startShift);
+  const { request, start } = useStartShift();
   const { control, handleSubmit, reset } = useZodForm(startShift.fields.pick({ nickname: true }), {
     nickname: "",
   });
@@ -58,12 +56,9 @@ export function StartShiftScreen() {
     [reset, lastNickname],
   );
 
-  const start = handleSubmit(async ({ nickname }) => {
-    const result = event && role && (await request.send({ eventId: event.id, role, nickname }));
-    if (!result?.ok) return;
-    await shifts.switchTo(result.shift);
-    startOver("/staff");
-  });
+  const submit = handleSubmit(
+    ({ nickname }) => event && role && start({ eventId: event.id, role, nickname }),
+  );
   const describe = (listed: (typeof open)[number]) => ({
     title: listed.title,
     detail: `${time.day(listed.startsAt)} · ${time.hours(listed)}`,
@@ -74,7 +69,7 @@ export function StartShiftScreen() {
     <Screen
       title={t("shift.title")}
       header={<WorkplaceHeader title={t("shift.title")} />}
-      footer={event && <SubmitButton label={t("shift.start")} request={request} onPress={start} />}
+      footer={event && <SubmitButton label={t("shift.start")} request={request} onPress={submit} />}
     >
       <ScrollBody>
         {!load.data && <NotLoaded load={load} shape={[74, 80, 56]} />}
@@ -110,7 +105,7 @@ export function StartShiftScreen() {
               name="nickname"
               label={t("shift.nickname")}
               hint={t("shift.nicknameHint")}
-              onSubmitEditing={() => void start()}
+              onSubmitEditing={() => void submit()}
             />
           </>
         )}

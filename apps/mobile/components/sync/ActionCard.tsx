@@ -2,9 +2,13 @@ import { linesTotal } from "@banquette/domain/service/ledger";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useLive } from "@/hooks/useLive";
+import { useStaff } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
 import type { Tone } from "@/lib/design/theme";
+import { venueMenu } from "@/lib/firebase/queries/catalogue";
 import type { OutboxCommand, OutboxType } from "@/lib/outbox/commands";
+import { describeLine } from "../orders/orderWords";
 import { Card } from "../ui/Card";
 import type { IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
@@ -36,6 +40,8 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
   const money = useMoney();
   const time = useVenueTime(useVenue().data);
 
+  const { data: menu } = useLive(venueMenu(useStaff().venueId));
+
   function title() {
     switch (command.type) {
       case "placeOrder":
@@ -49,6 +55,16 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
       default:
         return t(`sync.action.${command.type}`);
     }
+  }
+  /** Enough to enter it again by hand. */
+  function particulars() {
+    if ("tipCents" in command && command.tipCents > 0)
+      return t("sync.tip", { amount: money.exact(command.tipCents) });
+    const nameOf = (itemId: string) => menu?.find(({ id }) => id === itemId)?.name ?? "…";
+    const lines = "lines" in command ? command.lines : [];
+    return lines
+      .map(({ qty, menuItemId }) => describeLine({ qty, name: nameOf(menuItemId) }))
+      .join(", ");
   }
   const subject = tableLabel
     ? t("plan.table", { label: tableLabel })
@@ -67,6 +83,11 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
           </Text>
         </Column>
       </Row>
+      {particulars() !== "" && (
+        <Text variant="strongMeta" ink="copy">
+          {particulars()}
+        </Text>
+      )}
       {children}
     </Card>
   );

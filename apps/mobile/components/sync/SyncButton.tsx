@@ -2,7 +2,8 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOnline } from "@/hooks/useApp";
-import { useOpenConflicts, useOutbox } from "@/hooks/useOutbox";
+import { useLeftBehind, useOpenConflicts } from "@/hooks/useManager";
+import { useOutbox } from "@/hooks/useOutbox";
 import { useTheme } from "@/hooks/useTheme";
 import { radii, sizes, space } from "@/lib/design/tokens";
 import { Icon } from "../ui/Icon";
@@ -25,7 +26,7 @@ export function SyncButton() {
   const troubledIds = [...troubled.map(({ command }) => command), ...useOpenConflicts()].map(
     ({ id }) => id,
   );
-  const attention = new Set(troubledIds).size + damaged.length;
+  const attention = new Set(troubledIds).size + damaged.length + useLeftBehind().length;
   const state = attention > 0 ? "attention" : waiting.length > 0 ? "waiting" : idle;
   const total = attention || waiting.length;
   const { tone, icon } = LOOKS[state];

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useOpenConflicts, useOutbox } from "@/hooks/useOutbox";
+import { useLeftBehind, useOpenConflicts } from "@/hooks/useManager";
+import { useOutbox } from "@/hooks/useOutbox";
+import { useStaff } from "@/hooks/useStaff";
 import { BackHeader } from "../ui/BackHeader";
 import { Callout } from "../ui/Callout";
 import { EmptyState } from "../ui/EmptyState";
@@ -10,6 +12,7 @@ import { Text } from "../ui/Text";
 import { ActionCard } from "./ActionCard";
 import { ConflictCard } from "./ConflictCard";
 import { DamagedEntryCard } from "./DamagedEntryCard";
+import { DiscardButton } from "./DiscardButton";
 import { TroubledEntry } from "./TroubledEntry";
 
 export function SyncScreen() {
@@ -17,17 +20,31 @@ export function SyncScreen() {
   const { waiting, troubled, damaged, storageFailing } = useOutbox();
   const conflicts = useOpenConflicts();
 
+  const leftBehind = useLeftBehind();
+  const { discard } = useStaff().leftBehind;
+
   const cards = {
     attention: [
       ...troubled.map((entry) => <TroubledEntry key={entry.command.id} entry={entry} />),
       ...damaged.map((entry) => <DamagedEntryCard key={entry.key} entry={entry} />),
     ],
     conflicts: conflicts.map((conflict) => <ConflictCard key={conflict.id} conflict={conflict} />),
+    leftBehind: leftBehind.map(({ key, entry, by }) => (
+      <ActionCard
+        key={key}
+        command={entry.command}
+        tableLabel={entry.tableLabel}
+        by={by}
+        tone="bad"
+      >
+        <DiscardButton onDiscard={() => discard(key)} />
+      </ActionCard>
+    )),
     waiting: waiting.map(({ command, tableLabel }) => (
       <ActionCard key={command.id} command={command} tableLabel={tableLabel} tone="caution" />
     )),
   };
-  const rows = (["attention", "conflicts", "waiting"] as const).flatMap((group) => {
+  const rows = (["attention", "conflicts", "leftBehind", "waiting"] as const).flatMap((group) => {
     if (cards[group].length === 0) return [];
     const heading = (
       <Section key="heading" label={t(`sync.${group}.label`)}>

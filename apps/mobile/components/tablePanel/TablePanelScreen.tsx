@@ -1,10 +1,11 @@
+import { obstacleToClosing } from "@banquette/domain/floor/closeBooking";
 import { isLive } from "@banquette/domain/model/booking";
-import { amountDue, leftToMinimum, type Bill } from "@banquette/domain/service/ledger";
+import { amountDue, type Bill } from "@banquette/domain/service/ledger";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { newestFirst } from "../orders/orderWords";
 import { SpendCard } from "../service/SpendCard";
-import { newestFirst } from "../orders/OrderCard";
 import { BackHeader } from "../ui/BackHeader";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -23,8 +24,7 @@ export function TablePanelScreen({ booking, orders }: Bill) {
   const router = useRouter();
   const [sheet, setSheet] = useState<"more" | "close" | null>(null);
   const { id, tableLabel: label } = booking;
-  const isSettled =
-    amountDue(booking) === 0 && leftToMinimum(booking) === 0 && booking.spendCents > 0;
+  const isSettled = !obstacleToClosing(booking) && booking.spendCents > 0;
   const takesMoney = isLive(booking) || amountDue(booking) > 0;
 
   const footer = takesMoney && (

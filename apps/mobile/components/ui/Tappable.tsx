@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import { useNativeDriver, useReducedMotion } from "@/hooks/useMotion";
-import { haptics } from "@/lib/device/haptics";
 import { durations } from "@/lib/design/tokens";
+import { haptics } from "@/lib/device/haptics";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

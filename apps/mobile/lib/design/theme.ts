@@ -61,6 +61,4 @@ export function themeOf({ primaryColor, accentColor }: Brand) {
   };
 }
 
-export type Theme = ReturnType<typeof themeOf>;
-
 export const HOUSE_BRAND: Brand = { primaryColor: colors.brand, accentColor: colors.brand };

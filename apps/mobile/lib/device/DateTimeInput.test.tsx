@@ -3,12 +3,6 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DateTimeInput } from "./DateTimeInput";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function openPicker() {
   if (Platform.OS === "ios") return DateTimePicker.mock.lastCall[0];
   fireEvent.press(screen.getByRole("button"));

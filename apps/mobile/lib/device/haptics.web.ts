@@ -11,5 +11,6 @@ export const haptics = {
   good: buzz(40),
   caution: buzz(60, 80, 60),
   bad: buzz(60, 80, 60, 80, 60),
+  buzz: buzz(400),
   summon: buzz(400, 150, 400),
 };

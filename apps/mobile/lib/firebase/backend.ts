@@ -12,8 +12,8 @@ import { listen } from "./listen";
 import { ownDocuments } from "./ownDocuments";
 import { finishSignIn } from "./signIn";
 
-export const createBackend = ({ auth, db, functions }: FirebaseClient): Backend => ({
-  call: (name, payload) => call(functions, name, payload),
+export const createBackend = ({ auth, db, ...functions }: FirebaseClient): Backend => ({
+  call: (name, payload, signal) => call(functions, name, payload, signal),
   listen: (query, observer) => listen(db, query, observer),
   reconnect: () => disableNetwork(db).then(() => enableNetwork(db)),
   signInWithPassword: (email, password) =>

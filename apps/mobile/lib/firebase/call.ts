@@ -1,23 +1,43 @@
-import { SERVER_FAILURE } from "@banquette/domain/backend";
+import { PING, SERVER_FAILURE } from "@banquette/domain/backend";
 import { replySchema, type Reply } from "@banquette/domain/model/receipt";
-import { FunctionsError, httpsCallable, type Functions } from "firebase/functions";
+import { z } from "zod";
 import type { Callable, CallFailure } from "../backend";
+import type { FirebaseClient } from "./client";
 
-function causeOf(error: unknown): CallFailure["reason"] {
-  if (!(error instanceof FunctionsError)) return "unreachable";
-  if (error.code === "functions/unauthenticated") return "unauthenticated";
-  return error.details === SERVER_FAILURE ? "server_failure" : "unreachable";
-}
+const responseSchema = z.object({
+  result: replySchema.optional(),
+  error: z.object({ status: z.string(), details: z.unknown().optional() }).optional(),
+});
 
+/**
+ * Firebase's documented protocol for callables. Its SDK cannot abort a call, and on Android a few
+ * that hang on a silent network would hold up every later one.
+ */
 export async function call(
-  functions: Functions,
+  client: Pick<FirebaseClient, "functionsUrl" | "idToken">,
   name: Callable,
-  payload: object,
+  data: object,
+  signal: AbortSignal,
 ): Promise<Reply | CallFailure> {
   try {
-    const { data } = await httpsCallable(functions, name)(payload);
-    return replySchema.parse(data);
-  } catch (error) {
-    return { ok: false, reason: causeOf(error) };
+    const token = data === PING || name === "signIn" ? "" : await client.idToken();
+    const response = await fetch(`${client.functionsUrl}/${name}`, {
+      method: "POST",
+      headers: {
+        "Content-Type": "application/json",
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: JSON.stringify({ data }),
+      signal,
+    });
+    const { result, error } = responseSchema.parse(await response.json());
+    if (result) return result;
+    if (error?.status === "UNAUTHENTICATED") return { ok: false, reason: "unauthenticated" };
+    return {
+      ok: false,
+      reason: error?.details === SERVER_FAILURE ? "server_failure" : "unreachable",
+    };
+  } catch {
+    return { ok: false, reason: "unreachable" };
   }
 }

@@ -60,7 +60,10 @@ const outboxCommands = {
 
 type Commands = typeof outboxCommands;
 export type OutboxType = keyof Commands;
-export type FieldsOf<Type extends OutboxType> = z.input<Commands[Type]["fields"]>;
+export type FieldsOf<Type extends OutboxType> = z.input<Commands[Type]["fields"]> & {
+  /** The user insists that it happened, whatever this phone's stored list says. */
+  happened?: boolean;
+};
 export type ResultOf<Type extends OutboxType> = ReturnType<Commands[Type]["rule"]>["result"];
 
 export type OutboxCommand = {

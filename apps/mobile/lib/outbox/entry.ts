@@ -58,6 +58,13 @@ export const withServersAnswer = (entry: OutboxEntry): OutboxEntry => ({
   answeredBy: "server",
 });
 
+export function withNothingToApply(entry: OutboxEntry): OutboxEntry {
+  const { reply } = entry;
+  return reply?.ok && reply.revisions
+    ? { ...entry, reply: { ...reply, revisions: undefined } }
+    : entry;
+}
+
 export function withReply(
   entry: OutboxEntry,
   reply: Reply,

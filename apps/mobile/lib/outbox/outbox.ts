@@ -9,6 +9,7 @@ import {
   disagreement,
   isUndone,
   queued,
+  withNothingToApply,
   withPhonesYes,
   withServersAnswer,
   type OutboxEntry,
@@ -132,11 +133,14 @@ export function openOutbox({ shelf, connection, clock, newId }: Dependencies) {
     retry: (id: string) => journal.update(id, (entry) => ({ ...entry, failures: 0 })),
     discardDamaged: journal.discardDamaged,
 
-    /** Forgets entries that the server answered as the screen did, once `isStored` agrees. */
-    retire: (isStored: (entry: OutboxEntry) => boolean) =>
-      journal.removeWhere(
-        (entry) => !!entry.answeredBy && !!entry.reply && !disagreement(entry) && isStored(entry),
-      ),
+    /** Forgets answered entries once `isStored` agrees. One still to be read stops being applied. */
+    async retire(isStored: (entry: OutboxEntry) => boolean) {
+      const isDone = (entry: OutboxEntry) => !!entry.answeredBy && !!entry.reply && isStored(entry);
+      await journal.removeWhere((entry) => isDone(entry) && !disagreement(entry));
+      for (const entry of journal.entries().filter(disagreement).filter(isDone)) {
+        await journal.update(entry.command.id, withNothingToApply);
+      }
+    },
 
     /** Gives what is queued a short while to go out. */
     flush: () =>

@@ -30,6 +30,9 @@ interface Dependencies extends Pick<Services, "clock" | "newId"> {
 
 export type OutcomeOf<Type extends OutboxType> = Outcome<ResultOf<Type> | GeneralRefusal>;
 
+/** `stalled`: the lists are not being updated. */
+export type NightView = Night & { stalled: boolean };
+
 const NONE: never[] = [];
 
 /** Keeps a shift's night live and stored, shows it with the outbox applied, and acts on it. */
@@ -46,7 +49,7 @@ export function workNight(shift: Shift, { outbox, live, sharedLive, clock, newId
     tables: sharedLive.hold(venueTables(shift.venueId)),
   };
 
-  function currentNight(): Night {
+  function currentNight(): NightView {
     const snapshot = {
       event: held.event.feed.state.getState().docs?.[0] ?? null,
       bookings: held.bookings?.feed.state.getState().docs ?? NONE,
@@ -54,7 +57,10 @@ export function workNight(shift: Shift, { outbox, live, sharedLive, clock, newId
       menuItems: held.menuItems?.feed.state.getState().docs ?? NONE,
     };
     const entries = outbox.store.getState().entries.filter((entry) => entry.eventId === eventId);
-    return applyPending(snapshot, entries, sender);
+    const stalled = [held.bookings, held.orders].some(
+      (hold) => hold && !["live", "connecting"].includes(hold.feed.state.getState().status),
+    );
+    return { ...applyPending(snapshot, entries, sender), stalled };
   }
   const store = createStore(currentNight);
   const refresh = () => store.setState(currentNight());

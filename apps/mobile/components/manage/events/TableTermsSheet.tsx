@@ -12,7 +12,7 @@ import { z } from "zod";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { Callout } from "../../ui/Callout";
 import { FormField } from "../../ui/FormField";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";

@@ -3,7 +3,7 @@ import { tableCategorySchema, type Table } from "@banquette/domain/model/floor";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TableShape } from "../../floorPlan/TableShape";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { Column, Row } from "../../ui/Layout";
 import { Stepper } from "../../ui/Stepper";

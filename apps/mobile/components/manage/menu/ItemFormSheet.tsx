@@ -10,7 +10,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
 import { space } from "@/lib/design/tokens";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { Chip } from "../../ui/Chip";
 import { FormField } from "../../ui/FormField";
 import { Column } from "../../ui/Layout";

@@ -13,7 +13,7 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { RemoveButton } from "../RemoveButton";
 import { TabChoice } from "./TabChoice";

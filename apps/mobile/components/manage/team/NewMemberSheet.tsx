@@ -7,7 +7,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { HandoverSheet, type Handover } from "./HandoverSheet";
 import { RolesField } from "./RolesField";

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/useApp";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
-import { ActionSheet } from "../../tablePanel/more/ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { Text } from "../../ui/Text";
 import { HandoverSheet, type Handover } from "./HandoverSheet";

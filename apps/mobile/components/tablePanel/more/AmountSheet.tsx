@@ -3,8 +3,9 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { ActionSheet } from "./ActionSheet";
+import { ReasonField } from "./ReasonField";
 import { reasonForm, type ReasonSheet } from "./ReasonSheet";
 
 const amountForm = reasonForm.extend({ amountCents: typedPositiveAmount });
@@ -30,12 +31,7 @@ export function AmountSheet({ suggestedCents, onConfirm, children, ...sheet }: P
     >
       {children}
       <FormField control={control} name="amountCents" kind="amount" label={t("checkout.amount")} />
-      <FormField
-        control={control}
-        name="reason"
-        label={t("table.reason")}
-        hint={t("table.reasonHint")}
-      />
+      <ReasonField control={control} name="reason" />
     </ActionSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { closeBooking } from "@banquette/domain/floor/closeBooking";
-import { reopenBooking } from "@banquette/domain/floor/reopenBooking";
 import { isOpenOrder } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
-import type { TableSheetProps } from "./ActionSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function CloseTableSheet({ booking, orders, onClose }: TableSheetProps) {
   const { t } = useTranslation();
@@ -21,22 +20,6 @@ export function CloseTableSheet({ booking, orders, onClose }: TableSheetProps) {
       title={t("table.close.title")}
       text={text.filter(Boolean).join(" ")}
       confirmLabel={t("table.close.action")}
-      request={request}
-      onConfirm={() => request.send({ bookingId: booking.id })}
-      onClose={onClose}
-    />
-  );
-}
-
-export function ReopenTableSheet({ booking, onClose }: TableSheetProps) {
-  const { t } = useTranslation();
-  const request = useCommand(reopenBooking, onClose);
-  return (
-    <ConfirmSheet
-      variant="primary"
-      title={t("table.reopen.title")}
-      text={t("table.reopen.text")}
-      confirmLabel={t("table.reopen.action")}
       request={request}
       onConfirm={() => request.send({ bookingId: booking.id })}
       onClose={onClose}

@@ -1,8 +1,8 @@
 import { compBill } from "@banquette/domain/till/compBill";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
-import type { TableSheetProps } from "./ActionSheet";
 import { AmountSheet } from "./AmountSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function CompSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();

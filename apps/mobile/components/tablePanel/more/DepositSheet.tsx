@@ -1,16 +1,14 @@
 import type { PaymentMethod } from "@banquette/domain/model/payment";
 import { typedPayment } from "@banquette/domain/service/typedPayment";
-import { keepableDeposit, keepDeposit } from "@banquette/domain/till/keepDeposit";
 import { recordDeposit } from "@banquette/domain/till/recordDeposit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
-import { useMoney } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
 import { MethodTiles } from "../../checkout/MethodTiles";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { ActionSheet, type TableSheetProps } from "./ActionSheet";
-import { ReasonSheet } from "./ReasonSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 const depositForm = typedPayment.pick({ amountCents: true });
 
@@ -32,20 +30,5 @@ export function DepositSheet({ booking, onClose }: TableSheetProps) {
       <MethodTiles value={method} onChange={setMethod} />
       <FormField control={control} name="amountCents" kind="amount" label={t("checkout.amount")} />
     </ActionSheet>
-  );
-}
-
-export function KeepDepositSheet({ booking, onClose }: TableSheetProps) {
-  const { t } = useTranslation();
-  const request = useCommand(keepDeposit, onClose);
-  const amount = useMoney().exact(keepableDeposit(booking));
-  return (
-    <ReasonSheet
-      title={t("table.keepDeposit.action")}
-      confirmLabel={t("table.keepDeposit.confirm", { amount })}
-      request={request}
-      onConfirm={(reason) => request.send({ bookingId: booking.id, reason })}
-      onClose={onClose}
-    />
   );
 }

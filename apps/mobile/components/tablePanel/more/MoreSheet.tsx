@@ -4,23 +4,25 @@ import { keepableDeposit } from "@banquette/domain/till/keepDeposit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOnline } from "@/hooks/useApp";
-import { useIsManager } from "@/hooks/useOutbox";
+import { useIsManager } from "@/hooks/useManager";
 import { useNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
 import { SharePassButton } from "../../pass/SharePassButton";
 import { Callout } from "../../ui/Callout";
 import { ListRow, RowGroup } from "../../ui/ListRow";
 import { Sheet } from "../../ui/Sheet";
-import type { TableSheetProps } from "./ActionSheet";
-import { CloseTableSheet, ReopenTableSheet } from "./CloseTableSheet";
+import { CloseTableSheet } from "./CloseTableSheet";
 import { CompSheet } from "./CompSheet";
-import { DepositSheet, KeepDepositSheet } from "./DepositSheet";
+import { DepositSheet } from "./DepositSheet";
+import { KeepDepositSheet } from "./KeepDepositSheet";
 import { MoveSheet } from "./MoveSheet";
 import { RefundSheet } from "./RefundSheet";
 import { ReleaseSheet } from "./ReleaseSheet";
+import { ReopenTableSheet } from "./ReopenTableSheet";
 import { ResizePartySheet } from "./ResizePartySheet";
 import { ReversePaymentSheet } from "./ReversePaymentSheet";
 import { StaffNoteSheet } from "./StaffNoteSheet";
+import type { TableSheetProps } from "./tableSheet";
 import { VoidSheet } from "./VoidSheet";
 
 /** The rarer actions on a table. Each is listed only while it makes sense, for who may do it. */
@@ -88,7 +90,6 @@ export function MoreSheet(props: TableSheetProps) {
         )}
       </RowGroup>
       {live && <SharePassButton pass={{ id: booking.id, booking, event, venue }} />}
-      {/* Nested, since iOS cannot present one sheet while it dismisses another. */}
       {Chosen && <Chosen {...props} />}
     </Sheet>
   );

@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useFreeTables } from "@/hooks/useFreeTables";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FreeTablePicker } from "../../walkIn/FreeTablePicker";
-import { ActionSheet, type TableSheetProps } from "./ActionSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function MoveSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { correctionFields } from "@banquette/domain/till/correction";
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useZodForm } from "@/hooks/useZodForm";
-import { FormField } from "../../ui/FormField";
-import { ActionSheet } from "./ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
+import { ReasonField } from "./ReasonField";
 
 export const reasonForm = correctionFields.pick({ reason: true });
 
@@ -14,7 +13,6 @@ interface Props extends Omit<ComponentProps<typeof ActionSheet>, "onConfirm" | "
 
 /** A correction to a bill, which always says why. */
 export function ReasonSheet({ onConfirm, children, ...sheet }: Props) {
-  const { t } = useTranslation();
   const { control, handleSubmit, formState } = useZodForm(reasonForm, { reason: "" });
   return (
     <ActionSheet
@@ -23,12 +21,7 @@ export function ReasonSheet({ onConfirm, children, ...sheet }: Props) {
       {...sheet}
     >
       {children}
-      <FormField
-        control={control}
-        name="reason"
-        label={t("table.reason")}
-        hint={t("table.reasonHint")}
-      />
+      <ReasonField control={control} name="reason" />
     </ActionSheet>
   );
 }

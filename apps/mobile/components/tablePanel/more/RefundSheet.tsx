@@ -5,8 +5,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { MethodTiles } from "../../checkout/MethodTiles";
-import type { TableSheetProps } from "./ActionSheet";
 import { AmountSheet } from "./AmountSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function RefundSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();

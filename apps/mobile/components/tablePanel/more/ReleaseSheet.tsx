@@ -2,9 +2,10 @@ import { releaseBooking } from "@banquette/domain/floor/releaseBooking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { Callout } from "../../ui/Callout";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";
-import { ActionSheet, type TableSheetProps } from "./ActionSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 const CAUSES = releaseBooking.fields.shape.cause.options;
 

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useTables } from "@/hooks/useEvents";
 import { PartySizeRow } from "../../booking/PartySizeRow";
-import { ActionSheet, type TableSheetProps } from "./ActionSheet";
+import { ActionSheet } from "../../ui/ActionSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function ResizePartySheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();

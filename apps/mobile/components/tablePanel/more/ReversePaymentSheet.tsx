@@ -5,8 +5,8 @@ import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
-import type { TableSheetProps } from "./ActionSheet";
 import { ReasonSheet } from "./ReasonSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();

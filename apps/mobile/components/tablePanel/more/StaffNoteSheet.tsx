@@ -2,8 +2,9 @@ import { addStaffNote } from "@banquette/domain/floor/addStaffNote";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
+import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { ActionSheet, type TableSheetProps } from "./ActionSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 const noteForm = addStaffNote.fields.pick({ text: true });
 

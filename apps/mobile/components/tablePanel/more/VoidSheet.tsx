@@ -1,17 +1,17 @@
 import type { Order } from "@banquette/domain/model/order";
-import { linesTotal, standingLines } from "@banquette/domain/service/ledger";
-import { mayVoid, voidOrder } from "@banquette/domain/till/voidOrder";
+import { linesTotal } from "@banquette/domain/service/ledger";
+import { isVoidable, mayVoid, voidOrder } from "@banquette/domain/till/voidOrder";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useProfile } from "@/hooks/useProfile";
-import { describeLine, newestFirst } from "../../orders/OrderCard";
+import { describeOrder, newestFirst } from "../../orders/orderWords";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
 import { Section } from "../../ui/Section";
 import { Stepper } from "../../ui/Stepper";
-import type { TableSheetProps } from "./ActionSheet";
 import { ReasonSheet } from "./ReasonSheet";
+import type { TableSheetProps } from "./tableSheet";
 
 export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
   const { t } = useTranslation();
@@ -20,12 +20,11 @@ export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
   const request = useCommand(voidOrder, onClose);
   const [order, setOrder] = useState<Order>();
   const [quantities, setQuantities] = useState<number[]>([]);
-  const sales = newestFirst(orders).filter(
-    (other) => other.kind === "sale" && standingLines(other).length > 0,
-  );
+  const sales = newestFirst(orders).filter(isVoidable);
   const lines =
     order?.lines.map((line, index) => ({
       ...line,
+      name: line.name || t("orders.kind.shortfall"),
       most: line.qty - line.voidedQty,
       qty: quantities[index] ?? 0,
     })) ?? [];
@@ -56,7 +55,7 @@ export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
                 <ChoiceRow
                   key={sale.id}
                   role="radio"
-                  title={standingLines(sale).map(describeLine).join(", ")}
+                  title={describeOrder(sale, t)}
                   detail={allowed ? t(`orders.status.${sale.status}`) : t("refusal.needs_manager")}
                   checked={false}
                   disabled={!allowed}

@@ -35,6 +35,12 @@ export const nightEvent = ({ eventId }: NightRef): LiveQuery<"events"> => ({
   id: eventId,
 });
 
+export const ownShift = ({ id, eventId }: Shift): LiveQuery<"shifts"> => ({
+  key: `${NIGHTS}${eventId}/shift/${id}`,
+  collection: "shifts",
+  id,
+});
+
 export const nightBookings = (night: NightRef) => ofNight("bookings", night);
 
 export const nightOrders = (night: NightRef): LiveQuery<"orders"> => ({
@@ -48,18 +54,18 @@ export const nightNotes = (night: NightRef) => ofNight("staffNotes", night);
 export const billPayments = (night: NightRef, bookingId: string) =>
   ofNight("payments", night, ["bookingId", "==", bookingId]);
 
-export const drawerPayments = (night: NightRef, staffId: string) =>
-  ofNight("payments", night, ["drawerId", "==", staffId]);
-
-export const drawerCashUps = (night: NightRef, staffId: string) =>
-  ofNight("cashUps", night, ["staffId", "==", staffId]);
-
-/** A report shows the server's whole night or nothing, never part of a stored one. */
-export const wholeNight = <Name extends NightCollection>(
-  collection: Name,
-  night: NightRef,
-): LiveQuery<Name> => ({
-  ...ofNight(collection, night),
-  key: `report/${night.eventId}/${collection}`,
+/** Money is added up from the server's whole list or not at all, never from a stored copy. */
+const fromServer = <Name extends NightCollection>(query: LiveQuery<Name>): LiveQuery<Name> => ({
+  ...query,
+  key: `fresh/${query.key}`,
   transient: true,
 });
+
+export const drawerPayments = (night: NightRef, staffId: string) =>
+  fromServer(ofNight("payments", night, ["drawerId", "==", staffId]));
+
+export const drawerCashUps = (night: NightRef, staffId: string) =>
+  fromServer(ofNight("cashUps", night, ["staffId", "==", staffId]));
+
+export const wholeNight = <Name extends NightCollection>(collection: Name, night: NightRef) =>
+  fromServer(ofNight(collection, night));

@@ -5,7 +5,6 @@ export const door = {
     listLive: "List is up to date",
     listUpdated: "List last updated at {{time}}",
     listMissing: "List not loaded yet",
-    notTonight: "This isn’t tonight’s event. You are scanning for {{day}}.",
     torchOn: "Turn the torch on",
     torchOff: "Turn the torch off",
     guestList: "Guest list",

@@ -50,6 +50,7 @@ export const report = {
     },
     topItems: "Top items",
     tables: "Spend by table",
+    settle: "Work this night to settle them",
     openBills: "Open bills",
     corrections: "Voids, comps and corrections",
     correction: {

@@ -97,6 +97,8 @@ export const service = {
     alreadyPaid: "Already paid",
     due: "Due",
     owedBack: "Owed back",
+    insist:
+      "That is more than this phone’s copy of the bill. If they have ordered since, confirm again to record it.",
     nothingDue: "Nothing is due on this bill.",
     change: "Change",
     short: "Short by",

@@ -19,6 +19,9 @@ export const staff = {
     nickname: "Nickname",
     nicknameHint: "Shown to the team and to guests, beside what you do.",
     start: "Start shift",
+    notTonight: "This isn’t tonight’s event. Your shift is for {{day}}.",
+    counted: "This shift has been cashed up. Start a new one from My shift.",
+    stalled: "This list isn’t updating. What you see may be out of date.",
     change: "Change role or event",
     none: {
       title: "No event to work",
@@ -47,6 +50,11 @@ export const staff = {
       text: "From any phone that was offline. Deal with each, then mark it settled.",
     },
     waiting: { label: "Waiting to send", text: "Saved on this phone. Don’t enter these again." },
+    leftBehind: {
+      label: "Left on this phone",
+      text: "By a deactivated account, which can no longer send them. Check each against its table, enter it if it is missing, then remove it.",
+    },
+    tip: "Plus a tip of {{amount}}",
     storageFailing:
       "This phone’s storage is full or failing. Free some space, and keep the app open until everything is sent.",
     action: {

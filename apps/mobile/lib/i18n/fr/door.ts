@@ -7,7 +7,6 @@ export const door: typeof en.door = {
     listLive: "Liste à jour",
     listUpdated: "Liste mise à jour à {{time}}",
     listMissing: "Liste non chargée",
-    notTonight: "Ce n’est pas la soirée du jour. Vous scannez pour le {{day}}.",
     torchOn: "Allumer la lampe",
     torchOff: "Éteindre la lampe",
     guestList: "Liste",

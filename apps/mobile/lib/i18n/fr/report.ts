@@ -53,6 +53,7 @@ export const report: typeof en.report = {
     },
     topItems: "Meilleures ventes",
     tables: "Consommation par table",
+    settle: "Reprendre la soirée pour les régler",
     openBills: "Additions ouvertes",
     corrections: "Annulations, offerts et corrections",
     correction: {

@@ -106,6 +106,8 @@ export const service: typeof en.service = {
     alreadyPaid: "Déjà payé",
     due: "À payer",
     owedBack: "Trop-perçu",
+    insist:
+      "C’est plus que l’addition connue de ce téléphone. Si la table a recommandé depuis, confirmez à nouveau.",
     nothingDue: "Il n’y a rien à payer sur cette addition.",
     change: "À rendre",
     short: "Il manque",

@@ -25,6 +25,9 @@ export const staff: typeof en.staff = {
     nickname: "Surnom",
     nicknameHint: "Visible par l’équipe et les clients, à côté de vos actions.",
     start: "Prendre mon service",
+    notTonight: "Ce n’est pas la soirée de ce soir. Votre service est celui du {{day}}.",
+    counted: "La caisse de ce service est faite. Commencez-en un autre pour continuer.",
+    stalled: "Cette liste ne se met plus à jour. Elle peut être dépassée.",
     change: "Changer de poste ou de soirée",
     none: {
       title: "Aucune soirée prévue",
@@ -56,6 +59,11 @@ export const staff: typeof en.staff = {
       label: "En attente d’envoi",
       text: "Ces actions sont enregistrées sur ce téléphone. Ne les ressaisissez pas.",
     },
+    leftBehind: {
+      label: "Resté sur ce téléphone",
+      text: "D’un compte désactivé, qui ne peut plus rien envoyer. Vérifiez chaque action sur sa table, saisissez-la si elle manque, puis supprimez-la.",
+    },
+    tip: "Plus {{amount}} de pourboire",
     storageFailing:
       "Le stockage de ce téléphone est plein ou défaillant. Libérez de l’espace et gardez l’application ouverte jusqu’à ce que tout soit envoyé.",
     action: {

@@ -1,13 +1,8 @@
-import type { Bill } from "@banquette/domain/service/ledger";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormSheet } from "../../ui/FormSheet";
-import { SubmitButton, type RequestState } from "../../ui/SubmitButton";
-import { Text } from "../../ui/Text";
-
-export interface TableSheetProps extends Bill {
-  onClose: () => void;
-}
+import { FormSheet } from "./FormSheet";
+import { SubmitButton, type RequestState } from "./SubmitButton";
+import { Text } from "./Text";
 
 interface Props {
   title: string;
