@@ -5,6 +5,7 @@ import { chromiumLaunchOptions } from "./scripts/chromium";
 export default defineConfig({
   testDir: "e2e",
   outputDir: ".local/test-results",
+  globalTeardown: "./e2e/checkIndexes.ts",
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -4,6 +4,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   resolve: { alias: { "@": path.join(import.meta.dirname, "apps/mobile") } },
   test: {
+    silent: "passed-only",
     projects: [
       {
         test: {
@@ -13,10 +14,19 @@ export default defineConfig({
         },
       },
       {
+        test: {
+          name: "release",
+          include: ["tests/release/*.test.ts"],
+          testTimeout: 300_000,
+          hookTimeout: 60_000,
+        },
+      },
+      {
         extends: true,
         test: {
           name: "server",
           include: ["tests/**/*.test.ts"],
+          exclude: ["tests/release"],
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

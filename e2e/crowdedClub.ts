@@ -1,4 +1,4 @@
-import { newClub, test as base } from "./fixtures";
+import { test as base, newClub } from "./fixtures";
 
 export const test = base.extend({
   /**

@@ -3,7 +3,7 @@ import { emulatedDependencies } from "@banquette/dev/stack/emulated";
 import { test as base, expect } from "@playwright/test";
 import { openClub } from "../tests/support/club";
 
-const dependencies = emulatedDependencies();
+export const dependencies = emulatedDependencies();
 
 /** Firestore's web SDK asks for this image when its connection breaks, and has no setting for it. */
 const FIRESTORE_NETWORK_CHECK = "https://www.google.com/images/cleardot.gif";

@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { LOOPBACK, PORTS } from "@banquette/dev/addresses";
 import { local } from "@banquette/dev/stack/paths";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 
 type Name = string | RegExp;
 
@@ -10,6 +10,7 @@ const isBackend = (url: URL) => url.hostname === LOOPBACK && url.port !== String
 /** One phone, tablet or laptop, driven by what its user can see and hear. */
 export class Device {
   losesRequests = false;
+  private unanswered: Route[] = [];
 
   constructor(readonly page: Page) {}
 
@@ -25,12 +26,44 @@ export class Device {
       .filter({ visible: true })
       .last();
   text = (text: Name) => this.page.getByText(text).filter({ visible: true });
+  amount = (label: string) => this.page.getByRole("group", { name: new RegExp(`^${label}, `) });
   sheet = () => this.page.getByRole("dialog");
 
   /** An open sheet comes last in the page, and covers whatever shares its buttons' names. */
   tap = (name: Name) => this.button(name).last().click();
   openTab = (name: Name) => this.page.getByRole("tab", { name, exact: true }).click();
   choose = (name: Name) => this.page.getByRole("radio", { name, exact: true }).click();
+
+  async fill(fields: Record<string, string>) {
+    for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
+  }
+
+  /** One tap on each item, then on to the review. */
+  async pickFromMenu(...items: string[]) {
+    for (const name of items) {
+      await this.field("Search the menu").fill(name);
+      await this.tap(`${name}: one more`);
+    }
+    await this.tap(/^Review order/);
+  }
+
+  storage = () => this.page.evaluate(() => JSON.stringify(localStorage));
+
+  async untilStored(...texts: string[]) {
+    for (const text of texts) await expect.poll(this.storage).toContain(text);
+  }
+
+  /** The server carries the command out, and its answer never arrives. */
+  async loseNextReplyTo(type: string) {
+    this.losesRequests = true;
+    let lost = false;
+    await this.page.route("**/command", async (route, request) => {
+      if (lost || !request.postData()?.includes(`"type":"${type}"`)) return route.fallback();
+      lost = true;
+      await route.fetch();
+      await route.abort();
+    });
+  }
 
   async setAirplaneMode(on: boolean) {
     this.losesRequests = true;
@@ -40,11 +73,12 @@ export class Device {
   /** Wi-Fi is up and the app's own files load, but nothing sent to the server is answered. */
   async silenceServer() {
     this.losesRequests = true;
-    await this.page.context().route(isBackend, () => undefined);
+    await this.page.context().route(isBackend, (route) => void this.unanswered.push(route));
   }
 
   async restoreServer() {
-    await this.page.context().unroute(isBackend);
+    const hanging = this.unanswered.splice(0).map((route) => route.abort());
+    await Promise.allSettled([...hanging, this.page.context().unroute(isBackend)]);
   }
 
   /** Checks the screen for serious accessibility faults, and saves a picture of it. */

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { LOOPBACK, PORTS } from "@banquette/dev/addresses";
+import { emulatedDependencies } from "@banquette/dev/stack/emulated";
 import { collections } from "@banquette/domain/model/collections";
 import { DAY } from "@banquette/domain/time";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
@@ -19,7 +20,9 @@ import {
   where,
 } from "firebase/firestore";
 import { afterAll, describe, expect, test } from "vitest";
-import { dependencies, projectId } from "../support/server";
+
+const projectId = "demo-rules";
+const dependencies = emulatedDependencies(projectId);
 
 setLogLevel("silent");
 const environment = await initializeTestEnvironment({
@@ -154,7 +157,15 @@ const MATRIX = [
     create: ["owner"],
     delete: ["owner"],
   },
-  ...["guestLocks", "media", "receipts", "signInCodes", "staffLogins", "throttles"].map((name) => ({
+  ...[
+    "bookingCounts",
+    "guestLocks",
+    "media",
+    "receipts",
+    "signInCodes",
+    "staffLogins",
+    "throttles",
+  ].map((name) => ({
     path: `${name}/one`,
     data: { ...owned, senderId: "owner" },
     get: [],

@@ -1,7 +1,7 @@
 import { HOUR } from "@banquette/domain/time";
-import { delay, range } from "es-toolkit";
 import { handlers } from "@banquette/functions/commands/index";
 import { createCommandRunner } from "@banquette/functions/runner/runCommand";
+import { delay, range } from "es-toolkit";
 import { expect, test } from "vitest";
 import { lineOf } from "../support/club";
 import { fingerprint, newClub } from "../support/server";

@@ -174,3 +174,17 @@ test("only a settled table closes, which frees it, and it reopens while it is fr
     reason: "table_reseated",
   });
 });
+
+test("a guest's table service ends with the event, even one that was extended", async () => {
+  const { club, guest, lager, order } = await seated();
+  club.setTime(club.event.endsAt);
+  const reasons = () =>
+    Promise.all(
+      ["placeOrder", "callWaiter"].map(
+        async (type) => (await guest.send(type, order(lineOf(lager)))).reason,
+      ),
+    );
+  expect(await reasons()).toEqual(["booking_closed", "booking_closed"]);
+  await club.put("events", { ...club.event, endsAt: club.event.endsAt + MINUTE });
+  expect(await reasons()).toEqual([undefined, undefined]);
+});

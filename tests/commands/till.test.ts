@@ -117,3 +117,36 @@ test("a drawer holds the night's payments and tips, but no earlier deposit and n
   await waiter.does("recordPayment", inCash(6_000));
   expect(await waiter.send("endShift", count)).toMatchObject({ cash: { takenCents: 6_000 } });
 });
+
+test("a shortfall that two offline waiters both added is flagged, and a manager voids one", async () => {
+  const { waiter, manager, bill, stored } = await vipTable();
+  const shortfall = { ...bill, amountCents: 50_000, happened: true };
+  const orderId = await waiter.does("chargeShortfall", shortfall);
+  expect(await waiter.send("chargeShortfall", shortfall)).toMatchObject({
+    conflict: "shortfall_changed",
+  });
+  expect(await waiter.send("voidOrder", { ...bill, orderId, quantities: [1] })).toMatchObject({
+    reason: "needs_manager",
+  });
+  await manager.does("voidOrder", { ...bill, orderId, quantities: [1] });
+  expect(await stored()).toMatchObject({ spendCents: 50_000 });
+});
+
+test("a manager goes back to a cancelled night and refunds a deposit, from no drawer", async () => {
+  const { club, waiter, manager, bill } = await vipTable({
+    event: { startsAt: Date.now() + HOUR },
+  });
+  const deposit = { ...bill, method: "cash", amountCents: 20_000 };
+  const shift = { eventId: club.event.id, nickname: "Boss", toSettle: true };
+  await waiter.does("recordDeposit", deposit);
+  await manager.does("cancelEvent", shift);
+
+  expect(await waiter.send("startShift", { ...shift, role: "waiter" })).toMatchObject({
+    reason: "event_closed",
+  });
+  await manager.does("startShift", { ...shift, role: "manager" });
+  expect(await club.get("payments", await manager.does("recordRefund", deposit))).toMatchObject({
+    amountCents: -20_000,
+    drawerId: null,
+  });
+});

@@ -1,6 +1,6 @@
-import { disagreement } from "@/lib/outbox/entry";
 import { sortBy, sumBy } from "es-toolkit";
 import { expect } from "vitest";
+import { disagreement } from "@/lib/outbox/entry";
 
 const RECORDED_IN = {
   scanEntry: "entries",

@@ -21,6 +21,7 @@ import { createCommandRunner } from "@banquette/functions/runner/runCommand";
 import { hashSecret } from "@banquette/functions/signIn/secrets";
 import { encode } from "@banquette/functions/store/codec";
 import { Reader } from "@banquette/functions/store/reader";
+import { intersectionBy } from "es-toolkit";
 
 export interface ClubOptions {
   venue?: Partial<Venue>;
@@ -43,6 +44,18 @@ export async function openClub(emulated: Dependencies, options: ClubOptions = {}
     const doc = await new Reader(db).get(collection, id);
     if (!doc) throw new Error(`There is no ${collection}/${id}.`);
     return doc;
+  }
+
+  /** One query for each filter, so that a test's own lookups need no composite index. */
+  async function findWithoutIndexes<Name extends CollectionName>(
+    collection: Name,
+    filters: Filter<Name>[],
+  ) {
+    const queries = filters.length > 0 ? filters.map((filter) => [filter]) : [[]];
+    const matches = await Promise.all(
+      queries.map((query) => new Reader(db).find(collection, query)),
+    );
+    return matches.reduce((kept, docs) => intersectionBy(kept, docs, ({ id }) => id));
   }
 
   function actor(profile: Profile, caller: Caller) {
@@ -146,7 +159,7 @@ export async function openClub(emulated: Dependencies, options: ClubOptions = {}
     put,
     get,
     find: <Name extends CollectionName>(collection: Name, ...filters: Filter<Name>[]) =>
-      new Reader(db).find(collection, filters),
+      findWithoutIndexes(collection, filters),
     /** Every document of this venue in a collection. */
     all: <Name extends CollectionName>(collection: Name) =>
       new Reader(db).find(collection, [["venueId", "==", venueId] as Filter<Name>]),

@@ -1,7 +1,7 @@
 import { DOORS_OPEN } from "@banquette/domain/test/builders";
 import { HOUR } from "@banquette/domain/time";
 import { expect, test } from "vitest";
-import { newClub } from "./support/server";
+import { newClub } from "../support/server";
 
 const CUTOFF = DOORS_OPEN - 2 * HOUR;
 const before = { partySize: 2, request: "" };

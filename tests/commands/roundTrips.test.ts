@@ -1,0 +1,24 @@
+import { expect, test } from "vitest";
+import { meterFirestore } from "../support/meter";
+import { SAMPLES } from "../support/samples";
+import { setScene } from "../support/scene";
+import { dependencies, newClub } from "../support/server";
+
+const metered = meterFirestore(dependencies.db);
+
+test.each([
+  ["scanEntry", 2],
+  ["placeOrder", 2],
+  ["callWaiter", 2],
+  ["setOrderStatus", 2],
+  ["bookTable", 2],
+  ["recordPayment", 3],
+])("%s makes %i requests to Firestore", async (type, roundTrips) => {
+  const scene = await setScene(await newClub());
+  const sender = SAMPLES[type].by[0] === "owner" ? scene.owner : scene.manager;
+  const fields = await SAMPLES[type].fields(scene, sender.id);
+  expect(await metered(() => sender.send(type, fields))).toMatchObject({
+    result: { ok: true },
+    roundTrips,
+  });
+});
