@@ -1,8 +1,8 @@
 // Redraws the app's icons from its mark: `npx tsx scripts/drawIcons.ts`.
-import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium } from "@playwright/test";
+import { chromiumLaunchOptions } from "./chromium";
 
 const ASSETS = path.join(import.meta.dirname, "../apps/mobile/assets");
 const GROUND = "#161616";
@@ -13,11 +13,17 @@ const ICONS = [
   { file: "adaptive-icon.png", size: 1024, markShare: 0.48 },
   { file: "splash-icon.png", size: 1024, markShare: 0.6 },
   { file: "favicon.png", size: 96, markShare: 0.8, ground: GROUND, corners: "22%" },
+  ...["icon", "icon@2x", "icon@3x"].map((name, index) => ({
+    file: `../../../functions/wallet/${name}.png`,
+    size: 38 * (index + 1),
+    markShare: 0.68,
+    ground: GROUND,
+    corners: "0",
+  })),
 ];
 
 const mark = await readFile(path.join(ASSETS, "mark.svg"), "utf8");
-const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(chromiumLaunchOptions());
 try {
   for (const { file, size, markShare, ground = "none", corners = "0" } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });

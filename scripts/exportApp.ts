@@ -1,19 +1,15 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
+import { bundleFiles } from "./bundleSizes";
 import { expoExport } from "./expoExport";
 
 const project = path.join(import.meta.dirname, "../apps/mobile");
-const bundles = path.join(project, "dist/_expo/static/js");
 const sourceMap = z.object({ sources: z.array(z.string()) });
 
 async function sourcesOf(platform: string) {
-  const maps = (await readdir(path.join(bundles, platform))).filter((file) =>
-    file.endsWith(".map"),
-  );
-  const texts = await Promise.all(
-    maps.map((file) => readFile(path.join(bundles, platform, file), "utf8")),
-  );
+  const maps = (await bundleFiles(platform)).filter((file) => file.endsWith(".map"));
+  const texts = await Promise.all(maps.map((file) => readFile(file, "utf8")));
   return texts.flatMap((text) => sourceMap.parse(JSON.parse(text)).sources);
 }
 
