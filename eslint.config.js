@@ -79,6 +79,13 @@ export default defineConfig(
     files: ON_PHONES,
     ignores: [...TESTS, "**/*.web.{ts,tsx}"],
     rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]",
+          message: "Metro bundles a whole module: import es-toolkit/array/uniq and the like.",
+        },
+      ],
       "no-restricted-globals": [
         "error",
         { name: "crypto", message: "Use expo-crypto." },

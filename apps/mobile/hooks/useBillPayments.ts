@@ -1,5 +1,5 @@
 import type { Booking } from "@banquette/domain/model/booking";
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useTranslation } from "react-i18next";
 import { billPayments } from "@/lib/firebase/queries/night";
 import { useVenueTime } from "./useFormat";

@@ -1,6 +1,6 @@
 import type { GeneralRefusal } from "@banquette/domain/commands/decision";
 import type { CommandDefinition } from "@banquette/domain/commands/define";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useRef } from "react";
 import type { z } from "zod";
 import { isCallFailure, type CallFailure } from "@/lib/backend";

@@ -1,5 +1,5 @@
 import type { Pass } from "@banquette/domain/booking/pass";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { ownBookings } from "@/lib/firebase/queries/account";
 import { eventById, venueById } from "@/lib/firebase/queries/catalogue";
 import { useAccount } from "./useApp";

@@ -1,7 +1,7 @@
 import type { Piece } from "@banquette/domain/model/floor";
 import type { Spot } from "@banquette/domain/setup/plan/fields";
 import { moveOnPlan } from "@banquette/domain/setup/plan/moveOnPlan";
-import { omit } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { askBeforeClosing } from "@/lib/device/closing";

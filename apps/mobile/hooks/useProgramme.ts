@@ -1,6 +1,6 @@
 import { byStart, hasEnded } from "@banquette/domain/events/schedule";
 import type { VenueEvent } from "@banquette/domain/model/event";
-import { uniqBy } from "es-toolkit/array";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useState } from "react";
 import { pastEvents, plannedEvents } from "@/lib/firebase/queries/manage";
 import { useLive } from "./useLive";

@@ -1,5 +1,5 @@
 import { MINUTE } from "@banquette/domain/time";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { Connection } from "./connection";
 import type { Clock } from "./services";
 

@@ -1,5 +1,5 @@
 import { shiftSchema, type Shift } from "@banquette/domain/model/shift";
-import { xor } from "es-toolkit/array";
+import { xor } from "es-toolkit/array/xor";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { workNight, type WorkingNight } from "@/lib/outbox/workNight";

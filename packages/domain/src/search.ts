@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit/string";
+import { deburr } from "es-toolkit/string/deburr";
 
 /** Text as it is compared: no case, accents or apostrophes. */
 export const fold = (text: string) => deburr(text).toLowerCase().replace(/['’]/g, "");

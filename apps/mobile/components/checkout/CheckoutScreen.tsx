@@ -1,5 +1,5 @@
 import { chargeOf, type Bill } from "@banquette/domain/service/ledger";
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useTranslation } from "react-i18next";
 import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCheckout } from "@/hooks/useCheckout";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useAccount, useOnline } from "@/hooks/useApp";

@@ -1,5 +1,5 @@
 import type { Pass } from "@banquette/domain/booking/pass";
-import { compact } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

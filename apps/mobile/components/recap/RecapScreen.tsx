@@ -5,7 +5,7 @@ import {
   waitingCalls,
   type Seating,
 } from "@banquette/domain/service/recap";
-import { countBy } from "es-toolkit/array";
+import { countBy } from "es-toolkit/array/countBy";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";

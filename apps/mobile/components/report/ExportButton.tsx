@@ -1,6 +1,6 @@
 import { toCsv } from "@banquette/domain/csv";
 import type { NightReport } from "@banquette/domain/report/nightReport";
-import { kebabCase } from "es-toolkit/string";
+import { kebabCase } from "es-toolkit/string/kebabCase";
 import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useShareFile } from "@/hooks/useShareFile";

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
+import { useRef, type ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColumn, useEndClearance } from "@/hooks/useColumn";
 import { space } from "@/lib/design/tokens";
 
@@ -31,9 +32,22 @@ export function List<Item extends { id: string }>({
     ? Math.max(1, Math.floor((room + space.md) / (minItemWidth + space.md)))
     : 1;
 
+  const list = useRef<FlashListRef<Item>>(null);
+  const scrolled = useRef(0);
+  // A browser gives a covered screen no size, and FlashList would draw every row to fill it.
+  if (!useIsFocused() && Platform.OS === "web") return null;
+
   return (
     <View style={[styles.list, column]}>
       <FlashList
+        ref={list}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          if (layoutMeasurement.height > 0) scrolled.current = contentOffset.y;
+        }}
+        onLoad={() =>
+          scrolled.current > 0 &&
+          list.current?.scrollToOffset({ offset: scrolled.current, animated: false })
+        }
         data={items}
         numColumns={columns}
         keyExtractor={idOf}

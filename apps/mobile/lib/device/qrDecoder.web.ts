@@ -1,4 +1,4 @@
-import { once } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
 import { Asset } from "expo-asset";
 import decoder from "zxing-wasm/reader/zxing_reader.wasm";
 

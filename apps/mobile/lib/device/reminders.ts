@@ -7,7 +7,7 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from "@notifee/react-native";
-import { escape } from "es-toolkit/string";
+import { escape } from "es-toolkit/string/escape";
 import { Platform } from "react-native";
 import type { ReminderService } from "../services";
 

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit/util";
+import { attempt } from "es-toolkit/util/attempt";
 import { systemClock } from "../clock";
 import { remindWhileOpen } from "../reminders/whileOpen";
 import type { Reminder, ReminderService } from "../services";

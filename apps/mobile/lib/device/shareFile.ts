@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit/util";
+import { attempt } from "es-toolkit/util/attempt";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 

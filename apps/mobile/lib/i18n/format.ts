@@ -1,5 +1,5 @@
 import type { VenueEvent } from "@banquette/domain/model/event";
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 
 /** Amounts in the device's own number format. Formatters are slow to build, so they are kept. */
 export const moneyFormat = memoize((locale: string) => {

@@ -1,4 +1,4 @@
-import { Mutex } from "es-toolkit/promise";
+import { Mutex } from "es-toolkit/promise/mutex";
 import { createStore } from "zustand/vanilla";
 import type { Shelf } from "../storage/shelf";
 import { entrySchema, type OutboxEntry } from "./entry";

@@ -1,4 +1,4 @@
-import { union } from "es-toolkit/array";
+import { union } from "es-toolkit/array/union";
 import type { Services } from "../services";
 import type { ReminderPlan } from "./plan";
 

@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit/object";
+import { omit } from "es-toolkit/object/omit";
 import { remove, save, type Write } from "../commands/decision";
 import type { Booking } from "../model/booking";
 import type { Documents } from "../model/collections";

@@ -1,4 +1,5 @@
-import { partition, sortBy } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { hasEnded } from "../events/schedule";
 import { isLive, type Booking } from "../model/booking";
 import type { VenueEvent } from "../model/event";

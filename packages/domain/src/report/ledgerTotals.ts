@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { Booking } from "../model/booking";
 import type { Order } from "../model/order";
 import type { Payment, PaymentMethod } from "../model/payment";

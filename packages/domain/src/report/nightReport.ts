@@ -1,5 +1,6 @@
-import { groupBy, sortBy } from "es-toolkit/array";
-import { sumBy } from "es-toolkit/math";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { headcount } from "../door/admissions";
 import { hasEnded } from "../events/schedule";
 import type { Booking } from "../model/booking";

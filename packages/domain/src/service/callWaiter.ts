@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { z } from "zod";
 
 /** An edit carries what its form opened on beside what it now holds. */

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { RuleContext } from "../commands/define";
 import type { CashUp, Tally } from "../model/cashUp";
 import type { VenueEvent } from "../model/event";

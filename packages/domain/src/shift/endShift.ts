@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
 import { z } from "zod";
 import { accept, refuse, save } from "../commands/decision";
 import { defineCommand } from "../commands/define";

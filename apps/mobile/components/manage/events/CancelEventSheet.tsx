@@ -1,7 +1,8 @@
 import { cancelEvent } from "@banquette/domain/events/cancelEvent";
 import { isLive, type Booking } from "@banquette/domain/model/booking";
 import type { VenueEvent } from "@banquette/domain/model/event";
-import { compact, partition } from "es-toolkit/array";
+import { compact } from "es-toolkit/array/compact";
+import { partition } from "es-toolkit/array/partition";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import type { Loadable } from "@/hooks/useLive";

@@ -1,5 +1,5 @@
 import type { Booking } from "@banquette/domain/model/booking";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useVenueTime } from "@/hooks/useFormat";

@@ -1,5 +1,5 @@
 import { isTable, type Piece } from "@banquette/domain/model/floor";
-import { partition } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
 import type { ReactElement } from "react";
 import { List } from "../../ui/List";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";

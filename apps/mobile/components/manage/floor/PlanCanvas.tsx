@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";

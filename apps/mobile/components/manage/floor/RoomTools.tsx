@@ -1,5 +1,5 @@
 import { isTable, type Piece } from "@banquette/domain/model/floor";
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { sizes } from "@/lib/design/tokens";

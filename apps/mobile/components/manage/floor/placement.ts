@@ -1,7 +1,8 @@
 import { isTable, type Piece } from "@banquette/domain/model/floor";
 import type { Spot } from "@banquette/domain/setup/plan/fields";
-import { minBy } from "es-toolkit/array";
-import { clamp, range } from "es-toolkit/math";
+import { minBy } from "es-toolkit/array/minBy";
+import { clamp } from "es-toolkit/math/clamp";
+import { range } from "es-toolkit/math/range";
 import type { Direction } from "@/lib/device/arrowKeys";
 import { boxOf, type Box } from "../../floorPlan/geometry";
 

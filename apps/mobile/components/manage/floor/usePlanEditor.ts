@@ -2,7 +2,7 @@ import { isTable, type Piece } from "@banquette/domain/model/floor";
 import { addTable } from "@banquette/domain/setup/plan/addTable";
 import { addArea } from "@banquette/domain/setup/plan/areas";
 import { nextLabel } from "@banquette/domain/setup/plan/labels";
-import { sortBy } from "es-toolkit/array";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useState } from "react";
 import { useAreas, useTables } from "@/hooks/useEvents";
 import { allOf } from "@/hooks/useLive";

@@ -1,7 +1,7 @@
 import type { ItemFields } from "@banquette/domain/setup/menu/fields";
 import type { ImportProblem } from "@banquette/domain/setup/menu/importProblem";
 import type { ImportLine } from "@banquette/domain/setup/menu/previewImport";
-import { difference } from "es-toolkit/array";
+import { difference } from "es-toolkit/array/difference";
 import { useTranslation } from "react-i18next";
 import { useMoney } from "@/hooks/useFormat";
 import { ListRow, RowGroup } from "../../ui/ListRow";

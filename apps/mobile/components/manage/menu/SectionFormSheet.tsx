@@ -7,7 +7,8 @@ import {
 } from "@banquette/domain/setup/menu/fields";
 import { removeMenuItems } from "@banquette/domain/setup/menu/removeMenuItems";
 import { changeOf, saveMenuItems } from "@banquette/domain/setup/menu/saveMenuItems";
-import { partition, sortBy } from "es-toolkit/array";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useState } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";

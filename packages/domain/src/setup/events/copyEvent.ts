@@ -1,4 +1,4 @@
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";

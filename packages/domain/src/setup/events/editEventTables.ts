@@ -1,4 +1,4 @@
-import { pickBy } from "es-toolkit/object";
+import { pickBy } from "es-toolkit/object/pickBy";
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";

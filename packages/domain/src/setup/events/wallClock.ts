@@ -1,5 +1,5 @@
 import { TZDate } from "@date-fns/tz";
-import { memoize } from "es-toolkit/function";
+import { memoize } from "es-toolkit/function/memoize";
 import { z } from "zod";
 import type { VenueEvent } from "../../model/event";
 import { DAY } from "../../time";

@@ -1,5 +1,5 @@
-import { groupBy } from "es-toolkit/array";
-import { isEqual } from "es-toolkit/predicate";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { LIMITS } from "../../limits";
 import type { MenuItem } from "../../model/menuItem";
 import { nameKey } from "../names";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";

@@ -1,4 +1,5 @@
-import { countBy, partition } from "es-toolkit/array";
+import { countBy } from "es-toolkit/array/countBy";
+import { partition } from "es-toolkit/array/partition";
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { z } from "zod";
 import { staffIdentifier } from "../../model/staffLogin";
 import { fold } from "../../search";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { textMatcher } from "../../search";
 
 const within = (area: string, places: string) =>
