@@ -33,6 +33,14 @@ test("one guest races for two tables and gets one", async () => {
   expect(await club.find("tableLocks", ["eventId", "==", club.event.id])).toHaveLength(1);
 });
 
+test("one guest books 25 nights at once and gets the 20 allowed", async () => {
+  const club = await newClub();
+  const [guest, events] = await Promise.all([club.guest(), many(25, club.addEvent)]);
+  const book = ({ id }) =>
+    guest.send("bookTable", { eventId: id, tableId: club.tables.T1.id, partySize: 2 });
+  expect(await outcomes(events.map(book))).toEqual({ ok: 20, too_many_bookings: 5 });
+});
+
 test.each([
   [4, "book", { ok: 2, already_entered: 2 }],
   [2, "seat", { ok: 1, already_entered: 1 }],

@@ -22,9 +22,12 @@ export class Reader {
 
   async get<Name extends CollectionName>(collection: Name, id: string | null | undefined) {
     if (!id) return null;
-    const snapshot = await this.loader.load(`${collection}/${id}`);
-    this.seen.set(snapshot.ref.path, snapshot);
-    return snapshot.exists ? decode(collection, snapshot) : null;
+    return this.note(collection, await this.loader.load(`${collection}/${id}`));
+  }
+
+  /** Transactions that all lock a document and then write it deadlock. This one takes no lock. */
+  async getUnlocked<Name extends CollectionName>(collection: Name, id: string) {
+    return this.note(collection, await this.db.doc(`${collection}/${id}`).get());
   }
 
   /** Those of the documents that exist. */
@@ -57,6 +60,11 @@ export class Reader {
    */
   async isTaken(path: `${CollectionName}/${string}`) {
     return this.contested.has(path) && (await this.loader.load(path)).exists;
+  }
+
+  private note<Name extends CollectionName>(collection: Name, snapshot: DocumentSnapshot) {
+    this.seen.set(snapshot.ref.path, snapshot);
+    return snapshot.exists ? decode(collection, snapshot) : null;
   }
 
   private query<Name extends CollectionName>(collection: Name, filters: Filter<Name>[]) {

@@ -7,7 +7,7 @@ import { readLocks } from "./reads";
 
 /** The stored count only ever rises, so the query is needed only once it reaches the limit. */
 async function upcomingAtMost(reader: Reader, guestId: string, now: number) {
-  const { atMost = 0 } = (await reader.get("bookingCounts", guestId)) ?? {};
+  const { atMost = 0 } = (await reader.getUnlocked("bookingCounts", guestId)) ?? {};
   if (atMost < LIMITS.upcomingBookingsPerGuest) return atMost;
   return reader.count("guestLocks", [
     ["guestId", "==", guestId],
