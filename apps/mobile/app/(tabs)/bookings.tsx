@@ -1,1 +1,3 @@
-export { MyBookingsScreen as default } from "@/components/booking/MyBookingsScreen";
+import { deferred } from "@/components/shell/deferred";
+
+export default deferred(({ MyBookingsScreen }) => <MyBookingsScreen />);

@@ -1,20 +1,15 @@
-import {
-  cancelBooking,
-  cancelCutoff,
-  guestMayCancel,
-} from "@banquette/domain/booking/cancelBooking";
+import { cancelCutoff, guestMayCancel } from "@banquette/domain/booking/cancelBooking";
 import type { Pass } from "@banquette/domain/booking/pass";
 import { hasEnded } from "@banquette/domain/events/schedule";
 import type { VenueEvent } from "@banquette/domain/model/event";
 import { SECOND } from "@banquette/domain/time";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCommand } from "@/hooks/useCommand";
 import { useVenueTime } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { openDialler } from "@/lib/device/links";
+import { CancelBookingSheet } from "../shell/deferredSheets";
 import { Button } from "../ui/Button";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -22,16 +17,10 @@ export function CancelBooking({ booking, event, venue }: Omit<Pass, "id"> & { ev
   const { t } = useTranslation();
   const time = useVenueTime(venue);
   const now = useNow(SECOND);
-  const request = useCommand(cancelBooking);
   const [asking, setAsking] = useState(false);
   const allowed = guestMayCancel(booking, event, now);
   const cutoff = cancelCutoff(event);
   if (hasEnded(event, now)) return null;
-
-  async function cancel() {
-    const result = await request.send({ bookingId: booking.id });
-    if (result?.ok) setAsking(false);
-  }
 
   return (
     <Column gap="sm">
@@ -54,17 +43,7 @@ export function CancelBooking({ booking, event, venue }: Omit<Pass, "id"> & { ev
           onPress={() => openDialler(venue.phone)}
         />
       )}
-      {asking && (
-        <ConfirmSheet
-          title={t("bookings.cancel.title")}
-          text={t("bookings.cancel.text", { label: booking.tableLabel })}
-          confirmLabel={t("bookings.cancel.action")}
-          dismissLabel={t("bookings.cancel.keep")}
-          request={request}
-          onConfirm={cancel}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <CancelBookingSheet booking={booking} onClose={() => setAsking(false)} />}
     </Column>
   );
 }

@@ -1,35 +1,37 @@
 import { guestMayCancel } from "@banquette/domain/booking/cancelBooking";
 import type { Pass } from "@banquette/domain/booking/pass";
-import { useState, type ComponentProps } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/useNow";
-import { deferred, type Screens } from "../shell/deferred";
+import { EditPartySheet, SharePassSheet } from "../shell/deferredSheets";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
-import { SharePassButton } from "./SharePassButton";
-
-const EditPartySheet = deferred((screens, props: ComponentProps<Screens["EditPartySheet"]>) => (
-  <screens.EditPartySheet {...props} />
-));
 
 export function PassActions({ pass }: { pass: Pass }) {
   const { t } = useTranslation();
   const now = useNow();
-  const [editing, setEditing] = useState(false);
+  const [sheet, setSheet] = useState<"share" | "party" | null>(null);
   const { booking, event } = pass;
   return (
     <Row wrap justify="space-around">
-      <SharePassButton compact variant="text" pass={pass} />
+      <Button
+        compact
+        variant="text"
+        icon="share"
+        label={t("pass.share.action")}
+        onPress={() => setSheet("share")}
+      />
       {event && guestMayCancel(booking, event, now) && (
         <Button
           compact
           variant="text"
           icon="people"
           label={t("pass.party.action")}
-          onPress={() => setEditing(true)}
+          onPress={() => setSheet("party")}
         />
       )}
-      {editing && <EditPartySheet booking={booking} onClose={() => setEditing(false)} />}
+      {sheet === "share" && <SharePassSheet pass={pass} onClose={() => setSheet(null)} />}
+      {sheet === "party" && <EditPartySheet booking={booking} onClose={() => setSheet(null)} />}
     </Row>
   );
 }

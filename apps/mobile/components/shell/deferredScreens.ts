@@ -3,7 +3,9 @@
 export { BarQueueScreen } from "../bar/BarQueueScreen";
 export { StockScreen } from "../bar/StockScreen";
 export { BookingConfirmedScreen } from "../booking/BookingConfirmedScreen";
+export { CancelBookingSheet } from "../booking/CancelBookingSheet";
 export { FloorPlanScreen } from "../booking/FloorPlanScreen";
+export { MyBookingsScreen } from "../booking/MyBookingsScreen";
 export { WithPass } from "../booking/WithPass";
 export { CheckoutScreen } from "../checkout/CheckoutScreen";
 export { GuestListScreen } from "../door/GuestListScreen";
@@ -27,6 +29,7 @@ export { TeamScreen } from "../manage/team/TeamScreen";
 export { MenuScreen } from "../menu/MenuScreen";
 export { NoticesScreen } from "../notices/NoticesScreen";
 export { EditPartySheet } from "../pass/EditPartySheet";
+export { SharePassSheet } from "../pass/SharePassSheet";
 export { PrivacyScreen } from "../privacy/PrivacyScreen";
 export { ProfileScreen } from "../profile/ProfileScreen";
 export { RecapScreen } from "../recap/RecapScreen";
