@@ -38,9 +38,7 @@ export const GuestRow = memo(function GuestRow({
     <Card style={styles.row}>
       <IconTile {...discOf(booking)} />
       <Column fill>
-        <Text variant="row" numberOfLines={2}>
-          {booking.guestName}
-        </Text>
+        <Text variant="row">{booking.guestName}</Text>
         <Text variant="meta" ink="secondary">
           {facts.join(" · ")}
         </Text>

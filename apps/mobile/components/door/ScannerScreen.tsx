@@ -2,7 +2,7 @@ import { createReadGate } from "@banquette/domain/door/readGate";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCamera } from "@/hooks/useCamera";
 import { useColumn } from "@/hooks/useColumn";
@@ -74,9 +74,13 @@ export function ScannerScreen() {
         )}
       </Column>
       {verdict && (
-        <View style={[column, styles.verdict]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.verdictArea}
+          contentContainerStyle={[column, styles.verdict]}
+        >
           <VerdictCard verdict={verdict} door={door} />
-        </View>
+        </ScrollView>
       )}
       <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
         <Row style={column}>
@@ -116,5 +120,7 @@ export function ScannerScreen() {
 const styles = StyleSheet.create({
   bar: { paddingVertical: space.md, backgroundColor: black(65) },
   fallback: { paddingTop: space.md },
-  verdict: { paddingVertical: space.md },
+  // With large text on a small phone, the card scrolls and the bottom bar stays in reach.
+  verdictArea: { flexGrow: 0 },
+  verdict: { paddingVertical: space.sm },
 });

@@ -27,12 +27,16 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
 
   return (
     <Card style={{ borderColor: colors[tone] }}>
-      <Row gap="md">
-        <Icon name={icon} size={36} ink={tone} />
+      <Row>
         <Column key={verdict.turn} fill role="alert" aria-label={t("door.lastScan")}>
-          <Text variant="section" ink={tone}>
-            {text}
-          </Text>
+          <Row>
+            <Icon name={icon} size={26} ink={tone} />
+            <Column fill>
+              <Text variant="section" ink={tone}>
+                {text}
+              </Text>
+            </Column>
+          </Row>
           {booking && (
             <Text
               variant="row"

@@ -13,7 +13,8 @@ export function Viewfinder() {
           d={CORNERS}
           fill="none"
           stroke={useTheme().accent.solid}
-          strokeWidth={2}
+          strokeWidth={4}
+          vectorEffect="non-scaling-stroke"
           strokeLinecap="round"
         />
       </Svg>

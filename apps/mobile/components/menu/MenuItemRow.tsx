@@ -33,8 +33,8 @@ export const MenuItemRow = memo(function MenuItemRow({ item, qty = 0, onQuantity
   );
 
   return (
-    <Card role="group" aria-label={item.name} style={styles.row}>
-      <Column fill>
+    <Card role="group" aria-label={item.name} style={[styles.row, onQuantity && styles.orderable]}>
+      <Column fill style={styles.name}>
         <Text variant="row" ink={available ? "text" : "secondary"}>
           {!onQuantity && qty > 0 ? `${qty} × ${item.name}` : item.name}
         </Text>
@@ -69,4 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radii.field,
   },
+  // A long name wraps further once the stepper shows, and the plus must stay under the thumb.
+  orderable: { alignItems: "flex-start" },
+  name: { alignSelf: "center" },
 });

@@ -13,7 +13,7 @@ export const describeLine = ({ qty, name }: { qty: number; name: string }) => `$
 
 export const describeOrder = (order: Order, t: TFunction) =>
   order.kind === "sale"
-    ? standingLines(order).map(describeLine).join(", ")
+    ? standingLines(order).map(describeLine).join("\n")
     : t(`orders.kind.${order.kind}`);
 
 export const newestFirst = (orders: Order[]) =>

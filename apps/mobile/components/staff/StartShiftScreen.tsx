@@ -81,7 +81,6 @@ export function StartShiftScreen() {
             <Section label={t("shift.event")}>
               <RowGroup>
                 <ListRow
-                  icon="calendar"
                   {...describe(event)}
                   onPress={open.length > 1 ? () => setChoosingEvent(true) : undefined}
                 />

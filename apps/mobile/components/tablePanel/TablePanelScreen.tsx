@@ -33,7 +33,6 @@ export function TablePanelScreen({ booking, orders }: Bill) {
         <Button
           fill
           variant="secondary"
-          icon="add"
           label={t("table.addOrder")}
           onPress={() => router.push(`/staff/table/${id}/order`)}
         />

@@ -18,7 +18,7 @@ export function CloseTableSheet({ booking, orders, onClose }: TableSheetProps) {
     <ConfirmSheet
       variant="primary"
       title={t("table.close.title")}
-      text={text.filter(Boolean).join(" ")}
+      text={text.filter(Boolean).join("\n\n")}
       confirmLabel={t("table.close.action")}
       request={request}
       onConfirm={() => request.send({ bookingId: booking.id })}

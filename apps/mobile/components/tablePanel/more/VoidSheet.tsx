@@ -37,7 +37,11 @@ export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
   return (
     <ReasonSheet
       title={t("table.void.action")}
-      confirmLabel={t("table.void.confirm", { amount: money.exact(linesTotal(lines)) })}
+      confirmLabel={
+        order
+          ? t("table.void.confirm", { amount: money.exact(linesTotal(lines)) })
+          : t("table.void.choose")
+      }
       request={request}
       disabled={!lines.some(({ qty }) => qty > 0)}
       onConfirm={(reason) =>

@@ -32,6 +32,7 @@ export const floor = {
     void: {
       action: "Void an order or a line",
       which: "Which order",
+      choose: "Choose an order",
       howMany: "How many to take off",
       none: "Nothing is left to void.",
       confirm: "Void {{amount}}",
@@ -66,7 +67,7 @@ export const floor = {
     close: {
       action: "Close table",
       title: "Close this table?",
-      text: "It goes back on sale. You can reopen it while it stays free.",
+      text: "The table goes back on sale. You can reopen it while it stays free.",
       missing_one: "{{count}} of the party hasn’t arrived, and will be refused at the door.",
       missing_other: "{{count}} of the party haven’t arrived, and will be refused at the door.",
       unserved: "An order hasn’t been marked served.",

@@ -11,7 +11,7 @@ export const service = {
     },
   },
   orders: {
-    titleFor: "Order for {{label}}",
+    titleFor: "{{label}} · Order",
     review: "Review order · {{amount}}",
     reviewTitle: "Review the order",
     total: "Total",
@@ -81,7 +81,7 @@ export const service = {
   },
   checkout: {
     title: "Checkout",
-    titleFor: "Checkout · {{label}}",
+    titleFor: "{{label}} · Checkout",
     payment: "Payment",
     all: { card: "All card", cash: "All cash" },
     plain: { card: "Card", cash: "Cash" },

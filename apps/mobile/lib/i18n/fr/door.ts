@@ -10,7 +10,7 @@ export const door: typeof en.door = {
     torchOn: "Allumer la lampe",
     torchOff: "Éteindre la lampe",
     guestList: "Liste",
-    typeCode: "Saisir un code",
+    typeCode: "Code",
     code: "Code d’entrée",
     codeShape: "Le code compte {{length}} lettres et chiffres, sous le QR code.",
     checkCode: "Vérifier le code",
@@ -19,12 +19,11 @@ export const door: typeof en.door = {
     fromStoredList: "D’après la liste enregistrée",
     undo: "Annuler",
     allIn: "Tous",
-    reentry: "Retour",
+    reentry: "Revient",
     admit: "Valider",
     letIn: "Accepter",
     turnAway: "Refuser",
-    unknownAdvice:
-      "La réservation date peut-être d’après la coupure de réseau. Vérifiez l’établissement et la date sur le pass.",
+    unknownAdvice: "La réservation est peut-être récente. Vérifiez le lieu et la date sur le pass.",
     serverAgrees: "Vérification faite en ligne : ce pass est valide.",
     filter: { all: "Tous", expected: "Attendus", arrived: "Arrivés" },
     verdict: {

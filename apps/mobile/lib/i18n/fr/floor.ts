@@ -5,10 +5,10 @@ export const floor: typeof en.floor = {
     more: "Plus",
     addOrder: "Commander",
     repeat: "La même",
-    markServed: "Servie",
+    markServed: "Servir",
     acknowledge: "Je prends",
     callTaken: "{{nickname}} a pris l’appel",
-    arrived: "{{entriesCount}}/{{partySize}} sur place",
+    arrived: "Entrées {{entriesCount}}/{{partySize}}",
     noShow: "No-show",
     paymentPending: "Paiement à synchroniser",
     noteBy: "Note d’équipe · {{nickname}}",
@@ -38,6 +38,7 @@ export const floor: typeof en.floor = {
     void: {
       action: "Annuler une commande ou une ligne",
       which: "Commande concernée",
+      choose: "Choisissez une commande",
       howMany: "Quantité à retirer",
       none: "Il ne reste rien à annuler.",
       confirm: "Annuler {{amount}}",
@@ -73,7 +74,7 @@ export const floor: typeof en.floor = {
     close: {
       action: "Clôturer la table",
       title: "Clôturer cette table ?",
-      text: "Elle est remise en vente. Vous pouvez la rouvrir tant qu’elle reste libre.",
+      text: "La table est remise en vente. Vous pouvez la rouvrir tant qu’elle reste libre.",
       missing_one: "{{count}} personne du groupe n’est pas arrivée et sera refusée à l’entrée.",
       missing_other:
         "{{count}} personnes du groupe ne sont pas arrivées et seront refusées à l’entrée.",

@@ -13,7 +13,7 @@ export const service: typeof en.service = {
     },
   },
   orders: {
-    titleFor: "Commande · {{label}}",
+    titleFor: "{{label}} · Commande",
     review: "Vérifier · {{amount}}",
     reviewTitle: "Vérifier la commande",
     total: "Total",
@@ -47,7 +47,7 @@ export const service: typeof en.service = {
     bill: "Voir l’addition",
     notYet: "Vous pourrez commander et appeler un serveur une fois votre pass scanné à l’entrée.",
     order: "Commander",
-    spend: "Consommation",
+    spend: "Dépensé",
     leftToMinimum: "Encore {{left}} pour atteindre le minimum de {{minimum}}",
     minimumMet: "Le minimum de {{minimum}} est atteint",
     aWaiter: "Un serveur",
@@ -90,7 +90,7 @@ export const service: typeof en.service = {
   },
   checkout: {
     title: "Encaisser",
-    titleFor: "Encaisser · {{label}}",
+    titleFor: "{{label}} · Encaisser",
     payment: "Paiement",
     all: { card: "Tout en CB", cash: "Tout en espèces" },
     plain: { card: "CB", cash: "Espèces" },
