@@ -19,6 +19,7 @@ import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Picture } from "../ui/Picture";
 import { Text } from "../ui/Text";
+import { ButtonRow } from "./ButtonRow";
 import { PictureLinkSheet } from "./PictureLinkSheet";
 
 /** Tells the form, so that it is not saved without a picture that is on its way. */
@@ -74,10 +75,9 @@ export function PictureField<Values extends FieldValues, Output>({
         )}
       </Row>
       <Callout text={choose.error} />
-      <Row>
+      <ButtonRow>
         <Button
           compact
-          fill
           variant="secondary"
           icon="image"
           label={t("picture.choose")}
@@ -86,7 +86,6 @@ export function PictureField<Values extends FieldValues, Output>({
         />
         <Button
           compact
-          fill
           variant="secondary"
           icon="link"
           label={t("picture.link")}
@@ -95,7 +94,7 @@ export function PictureField<Values extends FieldValues, Output>({
             setLinking(true);
           }}
         />
-      </Row>
+      </ButtonRow>
       {linking && <PictureLinkSheet onChoose={onChange} onClose={() => setLinking(false)} />}
     </Card>
   );

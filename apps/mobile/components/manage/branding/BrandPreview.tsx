@@ -56,7 +56,7 @@ function Sample({ venue }: { venue: Venue }) {
         />
         <Column fill justify="center" style={styles.button}>
           <Fill colors={accentFill.gradient} />
-          <Text variant="row" color={accentFill.text} centred>
+          <Text variant="strongMeta" color={accentFill.text} centred>
             {t("events.book")}
           </Text>
         </Column>
@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
     marginLeft: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radii.pill,
     overflow: "hidden",
   },

@@ -45,7 +45,7 @@ export function EventSummary({ event, venue, bookings, now }: Props) {
           label={t("programme.expected")}
           value={kept ? sumBy(kept, ({ partySize }) => partySize) : "–"}
         />
-        <Fact label={t("eventTables.held")} value={event.heldTableIds.length} />
+        <Fact label={t("programme.held")} value={event.heldTableIds.length} />
       </Row>
     </Card>
   );

@@ -29,7 +29,7 @@ export function RoomTools({ pieces, onAddTable, onAddArea }: Props) {
       )}
       <Row>
         <Button fill variant="secondary" label={t("planEditor.addArea")} onPress={onAddArea} />
-        <Button fill icon="add" label={t("planEditor.addTable")} onPress={onAddTable} />
+        <Button fill label={t("planEditor.addTable")} onPress={onAddTable} />
       </Row>
     </Column>
   );

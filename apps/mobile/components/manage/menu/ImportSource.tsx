@@ -59,19 +59,23 @@ export function ImportSource({ pasted, onPaste, onRead }: Props) {
         <Text ink="copy">{t("menuImport.intro")}</Text>
         <Section label={t("menuImport.example")}>
           <Card>
-            {t("menuImport.exampleRows")
-              .split("\n")
-              .map((row, index) => (
-                <Row key={row}>
-                  {row.split("|").map((cell) => (
-                    <Column key={cell} fill>
-                      <Text variant={index ? "meta" : "strongMeta"} ink={index ? "copy" : "accent"}>
+            <Row justify="space-between" align="flex-start">
+              {t("menuImport.exampleColumns")
+                .split("\n")
+                .map((column) => (
+                  <Column key={column} gap="sm" style={{ flexShrink: 1 }}>
+                    {column.split("|").map((cell, index) => (
+                      <Text
+                        key={cell}
+                        variant={index ? "meta" : "strongMeta"}
+                        ink={index ? "copy" : "accent"}
+                      >
                         {cell}
                       </Text>
-                    </Column>
-                  ))}
-                </Row>
-              ))}
+                    ))}
+                  </Column>
+                ))}
+            </Row>
           </Card>
         </Section>
         <Button

@@ -92,6 +92,12 @@ function AvailabilitySwitch({ item: { id, name, available } }: { item: MenuItem 
 const styles = StyleSheet.create({
   heading: { paddingRight: space.sm + 1 },
   item: { padding: space.xs, paddingRight: space.sm, gap: space.sm, borderRadius: radii.field },
-  summary: { flex: 1, minHeight: sizes.control, paddingLeft: space.md, justifyContent: "center" },
+  summary: {
+    flex: 1,
+    minHeight: sizes.control,
+    paddingLeft: space.md,
+    paddingVertical: space.sm,
+    justifyContent: "center",
+  },
   switch: { minHeight: sizes.control, paddingHorizontal: space.xs, justifyContent: "center" },
 });

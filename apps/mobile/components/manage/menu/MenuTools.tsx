@@ -6,9 +6,9 @@ import { useApp } from "@/hooks/useApp";
 import { useLanguage, useMoney } from "@/hooks/useFormat";
 import { useShareFile } from "@/hooks/useShareFile";
 import { Button } from "../../ui/Button";
-import { Row } from "../../ui/Layout";
+import { ButtonRow } from "../ButtonRow";
 
-const LOOK = { variant: "secondary", compact: true, fill: true } as const;
+const LOOK = { variant: "secondary", compact: true } as const;
 
 interface Props {
   menu: MenuItem[];
@@ -34,27 +34,24 @@ export function MenuTools({ menu, tab, onReorder }: Props) {
   }
 
   return (
-    <Row>
+    <ButtonRow>
       <Button
         {...LOOK}
-        icon="download"
         label={t("menuEditor.import")}
         onPress={() => router.push(`/manage/menu/import?tab=${tab}`)}
       />
       <Button
         {...LOOK}
-        icon="share"
         label={t("menuEditor.export")}
         disabled={menu.length === 0}
         onPress={exportMenu}
       />
       <Button
         {...LOOK}
-        icon="swap-vertical"
         label={t("menuEditor.reorder")}
         disabled={menu.length < 2}
         onPress={onReorder}
       />
-    </Row>
+    </ButtonRow>
   );
 }

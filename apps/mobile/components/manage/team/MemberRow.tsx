@@ -4,27 +4,20 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/useApp";
 import { ROLE_ICONS } from "../../staff/roleIcons";
 import { ListRow, RowGroup } from "../../ui/ListRow";
-import { Tag } from "../../ui/Tag";
 
 export function MemberRow({ member, onPress }: { member: Profile; onPress?: () => void }) {
   const { t } = useTranslation();
   const isOwn = useAccount()?.identity.userId === member.id;
   const roles = rolesOf(member);
   const roleNames = roles.map((role) => t(`staff.role.${role}`)).join(", ");
+  const standing = [isOwn && t("team.you"), !member.active && t("team.inactive"), roleNames];
   return (
     <RowGroup>
       <ListRow
-        icon={ROLE_ICONS[mainRole(roles)]}
+        icon={member.active ? ROLE_ICONS[mainRole(roles)] : "person-remove"}
         tone={member.active ? "accent" : "neutral"}
         title={member.displayName}
-        detail={`${roleNames}\n${member.staffLogin ?? t("team.noLogin")}`}
-        trailing={
-          member.active ? (
-            isOwn && <Tag tone="accent" label={t("team.you")} />
-          ) : (
-            <Tag label={t("team.inactive")} />
-          )
-        }
+        detail={`${standing.filter(Boolean).join(" · ")}\n${member.staffLogin ?? t("team.noLogin")}`}
         onPress={onPress}
       />
     </RowGroup>

@@ -19,6 +19,7 @@ export const manageEvents = {
     draftNote: "Only managers see a draft. Publish it to take bookings.",
     booked: "Bookings",
     expected: "People",
+    held: "Held back",
     edit: "Edit details",
     report: "Night report",
     publish: "Publish",
@@ -38,6 +39,7 @@ export const manageEvents = {
       untold_one: "{{count}} booking made by staff is cancelled with no notice: call that guest.",
       untold_other:
         "{{count}} bookings made by staff are cancelled with no notice: call those guests.",
+      deposits: "{{amount}} in deposits will be owed back: refund it from the night report.",
       final: "This can’t be undone.",
     },
   },

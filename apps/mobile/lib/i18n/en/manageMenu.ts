@@ -46,7 +46,7 @@ export const manageMenu = {
     intro:
       "You need Name and Price columns; Section, Tab and Available are optional. Items already on the menu are updated, and nothing is removed.",
     example: "For example",
-    exampleRows: "Section|Name|Price\nChampagne|Brut, 75 cl|160\nCocktails|Negroni|14.50",
+    exampleColumns: "Section|Champagne|Cocktails\nName|Brut, 75 cl|Negroni\nPrice|160|14.50",
     chooseFile: "Choose a CSV file",
     paste: "Or paste rows from a spreadsheet",
     pasteHint: "Copy the header row with them.",

@@ -6,7 +6,7 @@ export const manage: typeof en.manage = {
     setUp: "Configurez votre club",
     saved: "Enregistré.",
     progress: "{{done}} sur {{total}}",
-    next: "À suivre : {{step}}",
+    next: "Suivant : {{step}}",
     nextEvent: "Prochaine soirée",
     shift: "Service et compte",
     shiftHint: "Prendre un service ou se déconnecter",

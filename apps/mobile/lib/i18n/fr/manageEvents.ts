@@ -20,7 +20,8 @@ export const manageEvents: typeof en.manageEvents = {
     event: "Soirée",
     draftNote: "Seuls les managers voient un brouillon. Publiez-le pour ouvrir les réservations.",
     booked: "Résas",
-    expected: "Personnes",
+    expected: "Attendus",
+    held: "Bloquées",
     edit: "Modifier",
     report: "Bilan de soirée",
     publish: "Publier",
@@ -41,6 +42,7 @@ export const manageEvents: typeof en.manageEvents = {
         "{{count}} réservation prise par l’équipe sera annulée sans notification : appelez ce client.",
       untold_other:
         "{{count}} réservations prises par l’équipe seront annulées sans notification : appelez ces clients.",
+      deposits: "Il restera {{amount}} d’acomptes à rembourser, depuis le bilan de soirée.",
       final: "Cette action est irréversible.",
     },
   },
