@@ -12,16 +12,18 @@ test("a cancelled event's deposit is refunded by working that night from its rep
     method: "card",
     amountCents: 20_000,
   });
-  await account.does("cancelEvent", { eventId: club.event.id });
 
   const manager = await device(WaiterPhone);
   await manager.page.goto("/staff-sign-in");
   await manager.signIn(await account.createLogin());
   await manager.tap("Manage the venue");
-  await manager.tap(/^Events/);
-  await manager.tap(/^Nuit Blanche.*Cancelled/);
+  await manager.tap(/^Nuit Blanche/);
+  await manager.tap("Cancel event");
+  await expect(manager.sheet()).toContainText("€200 in deposits will be owed back");
+  await manager.submit("Cancel event");
   await manager.tap("Night report");
   await expect(manager.amount("Still due")).toContainText("-€200.00");
+  await expect(manager.text("Arrivals by hour")).toBeHidden();
   await manager.tap("Work this night to settle them");
 
   await expect(manager.tile("T1").filter({ hasText: "Owed back" })).toBeVisible();

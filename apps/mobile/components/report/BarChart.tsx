@@ -13,6 +13,7 @@ interface Props {
 
 /** The bars lie down, so that every figure fits a phone however long the night. */
 export function BarChart({ title, bars, format }: Props) {
+  if (bars.length === 0) return null;
   const highest = Math.max(1, ...bars.map(({ value }) => value));
   return (
     <Section label={title}>

@@ -57,7 +57,11 @@ export function SpendByTable({ report }: Props) {
         <Column gap="xs">
           <AmountRow
             label={nameOf(booking)}
-            detail={t("plan.minimumOf", { amount: money.short(booking.minSpendCents) })}
+            detail={
+              booking.minSpendCents > 0
+                ? t("plan.minimumOf", { amount: money.short(booking.minSpendCents) })
+                : t("eventTables.noMinimum")
+            }
             cents={booking.spendCents}
           />
           {booking.minSpendCents > 0 && (

@@ -44,8 +44,12 @@ export function Report({ eventId }: { eventId: string }) {
     );
 
   const report = nightReport({ ...load.data, event }, now);
+  // An hour that has not come yet would read as an hour when nobody came.
+  const hoursSoFar = report.hours.filter(
+    (hour) => hour.startsAt <= now || hour.arrivals > 0 || hour.salesCents !== 0,
+  );
   const hourly = (measure: "arrivals" | "salesCents") =>
-    report.hours.map((hour) => ({
+    hoursSoFar.map((hour) => ({
       id: hour.startsAt,
       label: time.time(hour.startsAt),
       value: hour[measure],
