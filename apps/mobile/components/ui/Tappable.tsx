@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useState, type KeyboardEvent, type ReactNode } from "react";
 import {
   Animated,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -29,6 +30,16 @@ export function Tappable({ label, onPress, style, role = "button", disabled, ...
     Animated.timing(press, { toValue, duration: durations.quick, useNativeDriver }).start();
   const shrinkTo = (least: number) =>
     press.interpolate({ inputRange: [0, 1], outputRange: [1, least] });
+  function activate() {
+    haptics.tap();
+    onPress();
+  }
+  // On the web, Pressable answers Enter on every role, but Space only on buttons.
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    if (!event.repeat && !disabled) activate();
+  }
 
   return (
     <AnimatedPressable
@@ -37,10 +48,8 @@ export function Tappable({ label, onPress, style, role = "button", disabled, ...
       disabled={disabled}
       onPressIn={() => pressTo(1)}
       onPressOut={() => pressTo(0)}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
+      onPress={activate}
+      {...(Platform.OS === "web" && role !== "button" && { onKeyDown })}
       style={[
         reducedMotion
           ? !disabled && { opacity: shrinkTo(0.7) }
