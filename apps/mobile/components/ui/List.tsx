@@ -27,6 +27,7 @@ export function List<Item extends { id: string }>({
   getItemType,
 }: Props<Item>) {
   const { paddingHorizontal, ...column } = useColumn();
+  const paddingBottom = useEndClearance();
   const room = Math.min(useWindowDimensions().width, column.maxWidth) - 2 * paddingHorizontal;
   const columns = minItemWidth
     ? Math.max(1, Math.floor((room + space.md) / (minItemWidth + space.md)))
@@ -60,7 +61,7 @@ export function List<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: paddingHorizontal - HALF_GAP,
-          paddingBottom: useEndClearance(),
+          paddingBottom,
         }}
       />
     </View>
