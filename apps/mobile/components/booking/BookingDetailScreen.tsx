@@ -31,7 +31,6 @@ export function BookingDetailScreen({ pass }: { pass: Pass }) {
     >
       <ScrollBody>
         <TableServiceLink booking={booking} />
-        <ReminderHint />
         <Ticket pass={pass} actions={upcoming && <PassActions pass={pass} />}>
           {isLive(booking) ? (
             <>
@@ -44,6 +43,7 @@ export function BookingDetailScreen({ pass }: { pass: Pass }) {
             </Text>
           )}
         </Ticket>
+        <ReminderHint />
         {upcoming && wallet && <AddToWalletButton wallet={wallet} bookingId={booking.id} />}
         {event && venue && (
           <RowGroup>

@@ -39,11 +39,13 @@ export function FloorPlanScreen({ event, venue }: EventAtVenue) {
     const state = stateOf(table);
     return state === "yours" || table === chosen ? "chosen" : state;
   };
+  const minimumOf = (cents: number) =>
+    cents > 0 ? t("plan.minimumOf", { amount: money.short(cents) }) : t("eventTables.noMinimum");
   const factsOf = (table: Table) =>
     [
       t(`plan.category.${table.category}`),
       t("plan.seats", { count: table.seats }),
-      t("plan.minimumOf", { amount: money.short(minSpendFor(event, table)) }),
+      minimumOf(minSpendFor(event, table)),
     ].join(" · ");
   const describe = (table: Table) =>
     `${t("plan.table", table)}, ${factsOf(table)}, ${t(`plan.${stateOf(table)}`)}`;

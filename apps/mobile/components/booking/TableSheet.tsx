@@ -57,10 +57,10 @@ export function TableSheet({ table, minSpendCents, state, ownBooking, booking }:
   return (
     <Sheet title={t("plan.table", table)} onClose={() => choose(null)} footer={footer}>
       <Card>
-        <Row align="flex-start">
-          <Fact label={t("plan.seatsLabel")} value={table.seats} />
-          <Fact label={t("plan.categoryLabel")} value={t(`plan.category.${table.category}`)} />
-          <Fact label={t("plan.minSpend")} value={money.short(minSpendCents)} ink="accent" />
+        <Row wrap gap="md" justify="space-between">
+          <Fact snug label={t("plan.seatsLabel")} value={table.seats} />
+          <Fact snug label={t("plan.categoryLabel")} value={t(`plan.category.${table.category}`)} />
+          <Fact snug label={t("plan.minSpend")} value={money.short(minSpendCents)} ink="accent" />
         </Row>
       </Card>
       {offered && <PartyFields control={form.control} seats={table.seats} />}

@@ -25,20 +25,26 @@ export function Ticket({ pass, children, actions }: Props) {
 
   return (
     <View style={styles.ticket}>
-      <Row gap="md" style={styles.part}>
+      <Column gap="xs" style={styles.part}>
         <Fill colors={primaryFill.gradient} />
-        <Column fill gap="xs">
-          {venue && (
-            <Text variant="label" color={primaryFill.text}>
-              {venue.name}
+        <Row>
+          <Column fill>
+            <Text variant="label" color={primaryFill.text} numberOfLines={2}>
+              {venue?.name}
             </Text>
-          )}
-          <Text role="heading" aria-level={2} variant="section" color={primaryFill.text}>
-            {event?.title ?? t("bookings.untitled")}
-          </Text>
-        </Column>
-        <Tag tone="overPicture" label={t(`bookings.status.${booking.status}`)} />
-      </Row>
+          </Column>
+          <Tag tone="overPicture" label={t(`bookings.status.${booking.status}`)} />
+        </Row>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="section"
+          color={primaryFill.text}
+          numberOfLines={3}
+        >
+          {event?.title ?? t("bookings.untitled")}
+        </Text>
+      </Column>
       <Column align="center" style={styles.stub}>
         {children}
       </Column>

@@ -47,19 +47,19 @@ export function BookBar({ event }: { event: VenueEvent }) {
             </Text>
           )}
         </Column>
-        {ownBooking ? (
-          <Button
-            fill
-            label={t("bookings.showPass")}
-            onPress={() => router.push(`/booking/${ownBooking.id}`)}
-          />
-        ) : (
-          <Button
-            fill
-            label={t("events.book")}
-            onPress={() => router.push(`/event/${event.id}/tables`)}
-          />
-        )}
+        <View style={styles.action}>
+          {ownBooking ? (
+            <Button
+              label={t("bookings.showPass")}
+              onPress={() => router.push(`/booking/${ownBooking.id}`)}
+            />
+          ) : (
+            <Button
+              label={t("events.book")}
+              onPress={() => router.push(`/event/${event.id}/tables`)}
+            />
+          )}
+        </View>
       </Row>
     </View>
   );
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  action: { minWidth: "50%", maxWidth: "62%" },
 });

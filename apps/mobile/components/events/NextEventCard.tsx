@@ -21,13 +21,13 @@ export function NextEventCard({ event, venue, now, onPress }: ListingProps) {
         initialsSize={96}
         style={StyleSheet.absoluteFill}
       />
-      <Fill direction="down" colors={[black(0), black(10), black(90)]} />
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" wrap style={styles.tags}>
         <Tag tone="overPicture" icon="calendar" label={time.day(event.startsAt)} />
         <EventTimingTag event={event} now={now} />
       </Row>
-      <Column gap="sm">
-        <Text variant="feature" numberOfLines={3}>
+      <Column gap="sm" style={styles.caption}>
+        <Fill direction="down" colors={[black(0), black(65), black(80), black(90)]} />
+        <Text variant="feature" numberOfLines={2}>
           {event.title}
         </Text>
         <Row>
@@ -42,11 +42,13 @@ export function NextEventCard({ event, venue, now, onPress }: ListingProps) {
 const styles = StyleSheet.create({
   card: {
     height: 380,
-    padding: space.gutter,
     justifyContent: "space-between",
     borderRadius: radii.picture,
     borderWidth: 1,
     borderColor: colors.hairline,
     overflow: "hidden",
   },
+  tags: { padding: space.gutter },
+  // The shade grows with the text, so that the title reads on a white or yellow picture.
+  caption: { padding: space.gutter, paddingTop: 72 },
 });

@@ -38,8 +38,8 @@ export function FullScreenQr({ pass: { booking, event, venue } }: { pass: Pass }
               {event?.title ?? t("bookings.untitled")}
             </Text>
             {event && venue && (
-              <Text variant="meta" color={colors.muted}>
-                {`${venue.name} · ${time.day(event.startsAt)}`}
+              <Text variant="meta" color={colors.muted} numberOfLines={1}>
+                {`${time.day(event.startsAt)} · ${venue.name}`}
               </Text>
             )}
           </Column>

@@ -26,3 +26,8 @@ test("text keeps a contrast of 4.5 on any colour that a venue picks", () => {
 test("an accent that already reads well is left as the venue chose it", () => {
   expect(themeOf({ primaryColor: "#000000", accentColor: "#FFDD00" }).accent.solid).toBe("#ffdd00");
 });
+
+test("a black accent turns pale, so that a free table never looks like a grey, booked one", () => {
+  const { accent } = themeOf({ primaryColor: "#000000", accentColor: "#000000" });
+  expect(colord(accent.solid).contrast(colors.outline)).toBeGreaterThan(4.5);
+});

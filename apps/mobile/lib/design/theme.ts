@@ -50,7 +50,9 @@ const STATUS_TONES = {
 
 /** A venue may pick any two colours, black and yellow included. Text stays readable on all. */
 export function themeOf({ primaryColor, accentColor }: Brand) {
-  const accent = lightenUntilReadable(accentColor, colors.ground);
+  // Black would lighten to the grey of a disabled button or a booked table.
+  const isBlackish = colord(accentColor).isDark() && colord(accentColor).toHsl().s < 10;
+  const accent = isBlackish ? colors.copy : lightenUntilReadable(accentColor, colors.ground);
   const primary = colord(primaryColor);
   return {
     ...STATUS_TONES,
