@@ -25,7 +25,8 @@ export function TableShape({ table, look, size }: Props) {
   const { top, edge, text } = {
     free: { top: accent.solid, edge: accent.solid, text: accentFill.text },
     booked: { top: colors.outline, edge: colors.muted, text: colors.copy },
-    chosen: { top: colors.text, edge: colors.text, text: colors.ink },
+    // Outlined, since a venue's accent may itself be white.
+    chosen: { top: colors.ground, edge: colors.text, text: colors.text },
   }[look];
   const fontSize = size * Math.min(0.22, 0.75 / table.label.length);
 
@@ -37,7 +38,7 @@ export function TableShape({ table, look, size }: Props) {
           d={TOPS[table.category]}
           fill={top}
           stroke={edge}
-          strokeWidth={2}
+          strokeWidth={look === "chosen" ? 6 : 2}
           strokeLinejoin="round"
           strokeDasharray={look === "booked" ? "5 4" : undefined}
         />

@@ -2,6 +2,9 @@ import { SECOND } from "@banquette/domain/time";
 import { useEffect, type ReactNode } from "react";
 import { createStore, useStore } from "zustand";
 import { useApp, useOnline } from "@/hooks/useApp";
+import { useColumn } from "@/hooks/useColumn";
+import { space } from "@/lib/design/tokens";
+import { Column } from "../ui/Layout";
 import { NotLoaded } from "../ui/NotLoaded";
 import type { Screens } from "./deferred";
 
@@ -19,10 +22,16 @@ export const deferred = <Props extends object>(
   function Deferred(props: Props) {
     const screens = useStore(chunk, (state) => state.screens);
     const failed = useStore(chunk, (state) => state.failed);
+    const column = useColumn();
     useEffect(() => (screens ? undefined : load()), [screens]);
     if (screens) return draw(screens, props);
     return (
-      <NotLoaded load={{ status: failed ? "offline" : "connecting", retry: load }} shape={[]} />
+      <Column style={[column, { paddingTop: space.gutter }]}>
+        <NotLoaded
+          load={{ status: failed ? "offline" : "connecting", retry: load }}
+          shape={[56, 240, 112]}
+        />
+      </Column>
     );
   };
 
