@@ -109,3 +109,19 @@ test("with the camera denied, typed codes give every verdict", async ({ device }
   await door.page.waitForTimeout(500);
   await door.inspect("scanner-no-camera");
 });
+
+test("a slow server's answer replaces an amber verdict", async ({ device }) => {
+  const club = await newClub();
+  const door = await device(DoorPhone);
+  await door.clockIn(await club.staff("door"));
+  const held = [];
+  await door.page.route("**/command", (route, request) =>
+    request.postData()?.includes("scanEntry") ? held.push(route) : route.fallback(),
+  );
+
+  await door.typeCode("A".repeat(22));
+  await expect(door.button("Let in")).toBeVisible();
+  await held[0].continue();
+  await expect(door.verdict()).toContainText("Not a pass for this venue");
+  await expect(door.syncState()).toHaveAccessibleName("Sync: everything is sent");
+});

@@ -1,35 +1,10 @@
 import { isWellFormedEntryCode, normalizeEntryCode } from "@banquette/domain/booking/entryCode";
 import type { Booking } from "@banquette/domain/model/booking";
-import { useRef, useState } from "react";
+import { delay } from "es-toolkit/promise/delay";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "@/lib/device/haptics";
-import type { OutcomeOf } from "@/lib/outbox/workNight";
+import { toneOf, verdictOn, type ScanOutcome, type Verdict } from "@/lib/verdict";
 import { useStaff, useWorkingNight } from "./useStaff";
-
-type DoorResult = OutcomeOf<"scanEntry" | "recordReentry">["result"];
-
-export interface Verdict {
-  /** Counts up, so that the same verdict twice still flashes twice. */
-  turn: number;
-  kind:
-    | "valid"
-    | "undecided"
-    | "undone"
-    | "turned_away"
-    | "reentry"
-    | Extract<DoorResult, { ok: false }>["reason"];
-  /** The phone answered by itself. */
-  offline: boolean;
-  /** The commands behind it, which Undo takes back. */
-  ids: string[];
-  /** From "+1", "All in" or the guest list, rather than from a pass. */
-  byButton?: boolean;
-  party?: { bookingId: string; entriesCount: number; partySize: number };
-}
-
-export function toneOf({ kind }: Pick<Verdict, "kind">) {
-  if (kind === "valid" || kind === "reentry") return "good";
-  return kind === "undecided" || kind === "undone" ? "caution" : "bad";
-}
 
 /** Offline an answer is instant, so a double tap's second half would be a second person. */
 const DOUBLE_TAP = 400;
@@ -71,15 +46,28 @@ export function useDoor() {
     const shown = admitted.length > 0 ? admitted : scans;
     const last = shown.at(-1);
     if (!last) return;
-    const { result, sync } = last;
-    show({
-      kind: result.ok ? "valid" : sync === "undecided" ? "undecided" : result.reason,
-      offline: sync !== "done",
-      ids: shown.map(({ id }) => id),
-      byButton,
-      party: "partySize" in result ? result : undefined,
-    });
+    show({ ...verdictOn(last), ids: shown.map(({ id }) => id), byButton });
   }
+
+  // A slow server may still answer before the door has decided, and it knows better.
+  const takeLateAnswer = useEffectEvent(() => {
+    const [id] = verdict?.kind === "undecided" && !busy.current ? verdict.ids : [];
+    const { entries } = outbox.store.getState();
+    const reply = entries.find(
+      ({ command, answeredBy }) => command.id === id && !answeredBy,
+    )?.reply;
+    if (!id || !reply) return;
+    void alone(async () => {
+      await outbox.acknowledge(id);
+      show({ ...verdictOn({ result: reply as ScanOutcome["result"], sync: "done" }), ids: [id] });
+      // A thumb on its way to "Let in" must not land on "All in".
+      await delay(DOUBLE_TAP);
+    });
+  });
+  useEffect(() => {
+    takeLateAnswer();
+    return outbox.store.subscribe(() => takeLateAnswer());
+  }, [outbox, verdict]);
 
   async function withdraw({ ids }: Verdict, booking?: Booking) {
     const place = { eventId: shift.eventId, tableLabel: booking?.tableLabel ?? null };

@@ -1,6 +1,7 @@
 import type { Booking } from "@banquette/domain/model/booking";
 import { useTranslation } from "react-i18next";
-import type { Door, Verdict } from "@/hooks/useDoor";
+import type { Door } from "@/hooks/useDoor";
+import type { Verdict } from "@/lib/verdict";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import type { Door, Verdict } from "@/hooks/useDoor";
+import type { Door } from "@/hooks/useDoor";
 import { useVenueTime } from "@/hooks/useFormat";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
 import { colors } from "@/lib/design/tokens";
+import type { Verdict } from "@/lib/verdict";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { toneOf, type Verdict } from "@/hooks/useDoor";
+import { toneOf, type Verdict } from "@/lib/verdict";
 
 const ICONS = { good: "checkmark-circle", caution: "help-circle", bad: "close-circle" } as const;
 

@@ -23,7 +23,6 @@ export const door = {
     turnAway: "Turn away",
     unknownAdvice:
       "It may have been booked after you lost the signal. Check the venue and date on their pass.",
-    serverAgrees: "The server has answered: this pass is valid.",
     filter: { all: "All", expected: "Expected", arrived: "Arrived" },
     verdict: {
       valid: "Valid {{tally}}",

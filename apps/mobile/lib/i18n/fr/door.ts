@@ -24,7 +24,6 @@ export const door: typeof en.door = {
     letIn: "Accepter",
     turnAway: "Refuser",
     unknownAdvice: "La réservation est peut-être récente. Vérifiez le lieu et la date sur le pass.",
-    serverAgrees: "Vérification faite en ligne : ce pass est valide.",
     filter: { all: "Tous", expected: "Attendus", arrived: "Arrivés" },
     verdict: {
       valid: "Valide {{tally}}",
