@@ -3,8 +3,8 @@ import { useTables } from "./useEvents";
 import { useNight, useStaff } from "./useStaff";
 
 /** What staff can give out tonight, the tables held back from guests included. */
-export const useFreeTables = () =>
-  freeTables(
-    useTables(useStaff().venueId).data ?? [],
-    useNight((night) => night.bookings),
-  );
+export function useFreeTables() {
+  const { data, ...load } = useTables(useStaff().venueId);
+  const bookings = useNight((night) => night.bookings);
+  return { ...load, data: data && freeTables(data, bookings) };
+}

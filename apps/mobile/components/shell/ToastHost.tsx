@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useApp } from "@/hooks/useApp";
 import { useColumn } from "@/hooks/useColumn";
-import { black, colors, radii, space } from "@/lib/design/tokens";
+import { black, colors, radii, sizes, space } from "@/lib/design/tokens";
 import { Callout } from "../ui/Callout";
 
 export function ToastHost() {
@@ -12,7 +12,7 @@ export function ToastHost() {
   const column = useColumn();
   if (!toast) return null;
   return (
-    <View style={[column, styles.host, { top: top + space.md }]}>
+    <View style={[column, styles.host, { top: top + sizes.control + space.gutter }]}>
       <View style={styles.plate}>
         <Callout {...toast} />
       </View>

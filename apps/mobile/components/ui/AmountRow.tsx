@@ -15,12 +15,13 @@ export function AmountRow({ label, detail, cents, total, ink }: Props) {
   const amount = useMoney().exact(cents);
   return (
     <Row
+      wrap={total}
       gap="md"
       accessible
       role="group"
       aria-label={[label, amount, detail].filter(Boolean).join(", ")}
     >
-      <Column fill>
+      <Column style={total ? { flexGrow: 1 } : { flex: 1 }}>
         <Text variant={total ? "row" : "body"} ink={total ? "text" : "copy"}>
           {label}
         </Text>

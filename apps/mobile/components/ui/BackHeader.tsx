@@ -22,7 +22,7 @@ export function BackHeader({ title, parent, action }: Props) {
       <IconButton icon="chevron-back" label={t("common.back")} onPress={goBack} />
       <Column fill>
         {!!title && (
-          <Text role="heading" variant="title" centred numberOfLines={1}>
+          <Text role="heading" variant="title" centred numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: 380,
     alignSelf: "center",
     paddingHorizontal: space.gutter,
-    paddingVertical: space.huge,
+    paddingVertical: space.xl,
   },
   disc: {
     width: 80,

@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { useTables } from "@/hooks/useEvents";
 import { useRegion } from "@/hooks/useFormat";
-import { useFreeTables } from "@/hooks/useFreeTables";
 import { useWorkingNight } from "@/hooks/useStaff";
 import { useZodForm } from "@/hooks/useZodForm";
 import { PartySizeRow } from "../booking/PartySizeRow";
@@ -26,7 +25,6 @@ export function WalkInScreen() {
   const { t } = useTranslation();
   const { venueId, eventId } = useWorkingNight().shift;
   const params = useLocalSearchParams<{ tableId?: string }>();
-  const freeTables = useFreeTables();
   const request = useCommand(bookForGuest);
   const { control, handleSubmit, formState } = useZodForm(callerDetails(useRegion()), {
     guestName: "",
@@ -106,7 +104,7 @@ export function WalkInScreen() {
           </>
         ) : (
           <Section label={t("plan.title")}>
-            <FreeTablePicker tables={freeTables} chosenId={tableId} onChoose={setTableId} />
+            <FreeTablePicker partySize={1} chosenId={tableId} onChoose={setTableId} />
           </Section>
         )}
       </ScrollBody>

@@ -2,7 +2,6 @@ import { moveBooking } from "@banquette/domain/floor/moveBooking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
-import { useFreeTables } from "@/hooks/useFreeTables";
 import { ActionSheet } from "../../ui/ActionSheet";
 import { FreeTablePicker } from "../../walkIn/FreeTablePicker";
 import type { TableSheetProps } from "./tableSheet";
@@ -10,7 +9,6 @@ import type { TableSheetProps } from "./tableSheet";
 export function MoveSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const request = useCommand(moveBooking, onClose);
-  const tables = useFreeTables().filter(({ seats }) => seats >= booking.partySize);
   const [tableId, setTableId] = useState<string>();
   return (
     <ActionSheet
@@ -22,7 +20,7 @@ export function MoveSheet({ booking, onClose }: TableSheetProps) {
       onConfirm={() => tableId && request.send({ bookingId: booking.id, tableId })}
       onClose={onClose}
     >
-      <FreeTablePicker tables={tables} chosenId={tableId} onChoose={setTableId} />
+      <FreeTablePicker partySize={booking.partySize} chosenId={tableId} onChoose={setTableId} />
     </ActionSheet>
   );
 }
