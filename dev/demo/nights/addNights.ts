@@ -1,17 +1,15 @@
 import { save } from "@banquette/domain/commands/decision";
+import { hasEnded } from "@banquette/domain/events/schedule";
 import { mayActAs, type Profile } from "@banquette/domain/model/profile";
-import { startShift } from "@banquette/domain/shift/startShift";
-import { MINUTE } from "@banquette/domain/time";
 import type { Dependencies } from "@banquette/functions/dependencies";
 import { Reader } from "@banquette/functions/store/reader";
 import { addMissing } from "../addMissing";
-import { send } from "../send";
-import { stableId } from "../stableId";
 import { CREW_ROLES, type CrewRole, type DemoVenue } from "../venues/demoVenue";
 import { crewId } from "../venues/documents";
 import { missingNights, type Night } from "./calendar";
 import { playParty } from "./playParty";
 import { seatParties } from "./seating";
+import { endShifts, startShifts } from "./shifts";
 
 /** The venue as it is now, since its manager may have changed prices, tables or staff. */
 async function readVenue({ db }: Dependencies, venueId: string) {
@@ -42,19 +40,12 @@ export async function addNights(dependencies: Dependencies, demo: DemoVenue, tes
 
   async function play(night: Night) {
     const { event, parties } = night;
-    if (crew && parties.some(({ steps }) => steps)) {
-      for (const role of CREW_ROLES) {
-        const by = crew[role];
-        const sent = { id: stableId(event.id, role), by, at: event.startsAt - 30 * MINUTE };
-        await send(dependencies, startShift, sent, {
-          eventId: event.id,
-          role,
-          nickname: by.nickname,
-        });
-      }
-    }
+    const working = parties.some(({ steps }) => steps) ? crew : null;
+    if (working) await startShifts(dependencies, event, working);
     const seated = seatParties(night, tables, testGuest);
     await Promise.all(seated.map((party) => playParty(dependencies, { event, menu, crew }, party)));
+    if (working && hasEnded(event, dependencies.now()))
+      await endShifts(dependencies, event, working);
   }
 
   const nights = missingNights({ ...demo, venue }, events, dependencies.now());
