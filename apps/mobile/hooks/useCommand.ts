@@ -14,7 +14,7 @@ export function useCommand<Fields extends z.ZodType<unknown, object>, Answer ext
   onAccepted?: () => void,
 ) {
   const { connection, services } = useApp();
-  const unanswered = useAccount()?.unanswered;
+  const { unanswered, staff } = useAccount() ?? {};
   /** What "Try again" stands for, however long it has been on screen. */
   const offered = useRef<Attempt>(undefined);
 
@@ -23,6 +23,8 @@ export function useCommand<Fields extends z.ZodType<unknown, object>, Answer ext
       ? offered.current
       : unanswered?.like(type, fields);
     const attempt = earlier ?? { id: services.newId(), type, fields };
+    // Closing a table must not overtake the payment that settled it.
+    await staff?.outbox.flush();
     const reply = await connection.call("command", {
       ...fields,
       type,

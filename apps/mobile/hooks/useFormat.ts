@@ -1,15 +1,19 @@
 import { languageSchema } from "@banquette/domain/language";
-import { useLocales } from "expo-localization";
+import { getLocales } from "expo-localization";
+import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import { moneyFormat, timeFormat } from "@/lib/i18n/format";
 
+/** Read once at the root: asking the device is too slow for every row of a list. */
+export const DeviceLocaleContext = createContext(getLocales()[0]);
+
 export const useLanguage = () => languageSchema.parse(useTranslation().i18n.language);
 
-export const useMoney = () => moneyFormat(useLocales()[0].languageTag);
+export const useMoney = () => moneyFormat(use(DeviceLocaleContext).languageTag);
 
 /** Dates in the app's language, and in the venue's time zone. */
 export function useVenueTime(venue: { timezone: string } | null | undefined) {
-  const [device] = useLocales();
+  const device = use(DeviceLocaleContext);
   const language = useLanguage();
   return timeFormat(
     device.languageCode === language ? device.languageTag : language,
@@ -18,4 +22,4 @@ export function useVenueTime(venue: { timezone: string } | null | undefined) {
 }
 
 /** The country that a phone number typed without its code is taken to be from. */
-export const useRegion = () => useLocales()[0].regionCode;
+export const useRegion = () => use(DeviceLocaleContext).regionCode;

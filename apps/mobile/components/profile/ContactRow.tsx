@@ -43,7 +43,7 @@ function ContactSheet({ profile, onClose }: { profile: Profile; onClose: () => v
       footer={<SubmitButton label={t("common.save")} request={request} onPress={save} />}
     >
       <Text ink="copy">{t("myAccount.contact.text")}</Text>
-      <ContactFields control={control} />
+      <ContactFields control={control} nameField="displayName" phoneField="phone" />
     </FormSheet>
   );
 }

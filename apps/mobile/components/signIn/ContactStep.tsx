@@ -15,7 +15,7 @@ export function ContactStep({ profile }: { profile: Profile }) {
       text={t("signIn.contact.text")}
       footer={<SubmitButton label={t("common.continue")} request={request} onPress={save} />}
     >
-      <ContactFields control={control} />
+      <ContactFields control={control} nameField="displayName" phoneField="phone" />
     </SignInFrame>
   );
 }

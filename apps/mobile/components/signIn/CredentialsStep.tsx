@@ -2,6 +2,7 @@ import { LIMITS } from "@banquette/domain/limits";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { GuestSignIn } from "@/hooks/useGuestSignIn";
+import { ContactFields } from "../profile/ContactFields";
 import { Button } from "../ui/Button";
 import { FormField } from "../ui/FormField";
 import { Column, Row } from "../ui/Layout";
@@ -35,16 +36,7 @@ export function CredentialsStep({ flow }: { flow: GuestSignIn }) {
   return (
     <SignInFrame title={t(`signIn.${way}.title`)} text={t(`signIn.${way}.text`)} footer={footer}>
       {way === "create" && (
-        <>
-          <FormField control={control} name="displayName" kind="name" label={t("signIn.name")} />
-          <FormField
-            control={control}
-            name="phone"
-            kind="phone"
-            label={t("signIn.phone")}
-            hint={t("signIn.phoneHint")}
-          />
-        </>
+        <ContactFields control={control} nameField="displayName" phoneField="phone" />
       )}
       <FormField
         control={control}
