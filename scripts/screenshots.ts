@@ -57,7 +57,8 @@ await runScript(async (onExit) => {
   await waiter.tap(/is calling/);
   await waiter.tap("Checkout");
   await waiter.choose("All cash");
-  await waiter.page.getByRole("radio").last().click();
+  const due = Number(await waiter.field("Amount").inputValue());
+  await waiter.fill({ "Cash received": String(due + 50), "Tip (optional)": "20" });
   await waiter.setAirplaneMode(true);
   await capture(waiter, "checkout");
 });
