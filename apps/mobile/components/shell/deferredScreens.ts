@@ -49,3 +49,4 @@ export { AddOrderScreen } from "../tablePanel/AddOrderScreen";
 export { TablePanelScreen } from "../tablePanel/TablePanelScreen";
 export { WithBill } from "../tablePanel/WithBill";
 export { WalkInScreen } from "../walkIn/WalkInScreen";
+export { allTexts } from "@/lib/i18n/allTexts";

@@ -1,10 +1,10 @@
 import "./pluralRules";
 import type { Language } from "@banquette/domain/language";
-import { createInstance } from "i18next";
+import { createInstance, type i18n as I18n } from "i18next";
 import { setPageLanguage } from "../device/pageLanguage";
-import { en } from "./en";
-import { fr } from "./fr";
-import { withManyForms } from "./manyForms";
+import type { en } from "./en";
+import { launchTexts } from "./launchTexts";
+import { withManyForms, type Texts } from "./manyForms";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -27,15 +27,18 @@ export function createI18n(language: Language) {
   i18n.on("languageChanged", setPageLanguage);
   void i18n.init({
     lng: language,
-    resources: { en: { translation: en }, fr: { translation: withManyForms(fr) } } satisfies Record<
-      Language,
-      object
-    >,
+    resources: {},
     initAsync: false,
     showSupportNotice: false,
     // This replaces HTML escaping, which React does for what it draws.
     interpolation: { escape: (value) => value.replaceAll("{", MASKED_BRACE) },
     postProcess: "unmask",
   });
+  addTexts(i18n, launchTexts);
   return i18n;
+}
+
+export function addTexts(i18n: I18n, { en, fr }: Record<Language, Texts>) {
+  i18n.addResourceBundle("en", "translation", en);
+  i18n.addResourceBundle("fr", "translation", withManyForms(fr));
 }

@@ -1,32 +1,14 @@
 import type { en } from "../en";
-import { account, accountRefusals } from "./account";
-import { booking, bookingRefusals } from "./booking";
-import { common, commonRefusals, fieldProblems } from "./common";
-import { door, doorRefusals } from "./door";
 import { floor, floorRefusals } from "./floor";
-import { language } from "./language";
+import { launch } from "./launch";
 import { manage, manageProblems, manageRefusals } from "./manage";
 import { manageEvents, manageEventsProblems, manageEventsRefusals } from "./manageEvents";
 import { manageMenu, manageMenuProblems, manageMenuRefusals } from "./manageMenu";
 import { managePlan, managePlanProblems, managePlanRefusals } from "./managePlan";
-import { pass, passRefusals } from "./pass";
 import { report } from "./report";
-import { service, serviceRefusals } from "./service";
-import { signIn, signInRefusals } from "./signIn";
-import { staff } from "./staff";
-import { venues } from "./venues";
 
 export const fr: typeof en = {
-  ...common,
-  ...language,
-  ...venues,
-  ...booking,
-  ...signIn,
-  ...staff,
-  ...door,
-  ...pass,
-  ...account,
-  ...service,
+  ...launch,
   ...floor,
   ...report,
   ...manage,
@@ -34,13 +16,7 @@ export const fr: typeof en = {
   ...managePlan,
   ...manageMenu,
   refusal: {
-    ...commonRefusals,
-    ...bookingRefusals,
-    ...signInRefusals,
-    ...doorRefusals,
-    ...passRefusals,
-    ...accountRefusals,
-    ...serviceRefusals,
+    ...launch.refusal,
     ...floorRefusals,
     ...manageRefusals,
     ...manageEventsRefusals,
@@ -48,7 +24,7 @@ export const fr: typeof en = {
     ...manageMenuRefusals,
   },
   invalid: {
-    ...fieldProblems,
+    ...launch.invalid,
     ...manageProblems,
     ...manageEventsProblems,
     ...managePlanProblems,

@@ -1,0 +1,1 @@
+export { allTexts as launchTexts } from "./allTexts";
