@@ -1,11 +1,13 @@
 import { languageSchema } from "@banquette/domain/language";
-import { getLocales } from "expo-localization";
+import type { Locale } from "expo-localization";
 import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import { moneyFormat, timeFormat } from "@/lib/i18n/format";
 
 /** Read once at the root: asking the device is too slow for every row of a list. */
-export const DeviceLocaleContext = createContext(getLocales()[0]);
+export const DeviceLocaleContext = createContext<
+  Pick<Locale, "languageTag" | "languageCode" | "regionCode">
+>({ languageTag: "en", languageCode: "en", regionCode: null });
 
 export const useLanguage = () => languageSchema.parse(useTranslation().i18n.language);
 
