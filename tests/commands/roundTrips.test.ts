@@ -23,3 +23,23 @@ test.each([
     roundTrips,
   });
 });
+
+test("once one guest has lost a table, the next is told in one request, and may book another", async () => {
+  const club = await newClub();
+  await club.book();
+  const [first, second] = await Promise.all([club.guest(), club.guest()]);
+  const book = (guest, table) =>
+    guest.send("bookTable", {
+      venueId: club.venue.id,
+      eventId: club.event.id,
+      tableId: table.id,
+      partySize: 2,
+    });
+  await book(first, club.tables.T1);
+
+  expect(await metered(() => book(second, club.tables.T1))).toMatchObject({
+    result: { ok: false, reason: "table_taken" },
+    roundTrips: 1,
+  });
+  expect(await book(second, club.tables.T2)).toMatchObject({ ok: true });
+});

@@ -9,6 +9,8 @@ interface Reads<Command, State> {
   read(reader: Reader, command: Command, context: { caller: Caller; now: number }): Promise<State>;
   /** For a rule that relies on a document that it does not write. */
   transactional?: true;
+  /** Many ask for the same thing at once, so one refusal foretells the next. */
+  rushed?: true;
   /** Runs after an acceptance, and after each repeat of it, so it must be safe to run twice. */
   afterwards?(dependencies: Dependencies, command: Command, caller: Caller): Promise<void>;
 }

@@ -57,6 +57,7 @@ async function decide(
 export function createCommandRunner(dependencies: Dependencies, handlers: Handler[]) {
   const { db, now } = dependencies;
   const handlersByType = new Map(handlers.map((handler) => [handler.type, handler]));
+  const lastRefused = new Map<Handler, boolean>();
 
   function parse(caller: Caller, payload: unknown): Request | null {
     const { data: envelope } = envelopeSchema.safeParse(payload);
@@ -82,7 +83,11 @@ export function createCommandRunner(dependencies: Dependencies, handlers: Handle
     if (!couldSend(caller, handler.senders)) return NOT_ALLOWED;
 
     try {
-      const reply = await commit(db, (reader) => decide(reader, request, now()), handler);
+      const reply = await commit(db, (reader) => decide(reader, request, now()), {
+        transactional: handler.transactional,
+        mayWriteNothing: handler.rushed && lastRefused.get(handler),
+      });
+      lastRefused.set(handler, !reply.ok);
       if (reply.ok) await handler.afterwards?.(dependencies, command, caller);
       return reply;
     } catch (error) {

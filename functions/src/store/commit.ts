@@ -35,12 +35,13 @@ function stage(db: Firestore, writer: Writer, reader: Reader, writes: Write[]) {
 /**
  * Runs `work` and commits its writes, all or none, starting again whenever it loses a race.
  * A document that was read is written only if unchanged since; any other only if it is new.
- * A transaction, which is slower, also holds still the documents that were only read.
+ * A transaction, which is slower, also holds still the documents that were only read. Work that
+ * `mayWriteNothing` is first rehearsed without one, since a plain read is enough to say no.
  */
 export async function commit<Outcome>(
   db: Firestore,
   work: (reader: Reader) => Promise<{ result: Outcome; writes: Write[] }>,
-  { transactional = false } = {},
+  { transactional = false, mayWriteNothing = false } = {},
 ): Promise<Outcome> {
   let created: ReturnType<typeof pathOf>[] = [];
   const contested = new Set<ReturnType<typeof pathOf>>();
@@ -56,7 +57,9 @@ export async function commit<Outcome>(
       .filter(({ doc }) => doc)
       .map(pathOf)
       .filter((path) => !reader.seen.has(path));
-    for (const path of created) if (await reader.isTaken(path)) throw new IdInUseError(path);
+    for (const path of created) {
+      if (contested.has(path) && (await reader.isTaken(path))) throw new IdInUseError(path);
+    }
     stage(db, writer, reader, writes);
     return { result, changed: writes.length > 0 };
   }
@@ -68,8 +71,8 @@ export async function commit<Outcome>(
     return outcome;
   }
   async function inTransaction() {
-    // Whoever lost a lock is most likely refused, and a plain read is enough to say so.
-    const rehearsal = contested.size > 0 ? await attempt(db.batch()) : undefined;
+    const lostALock = contested.size > 0;
+    const rehearsal = mayWriteNothing || lostALock ? await attempt(db.batch()) : undefined;
     if (rehearsal?.changed === false) return rehearsal;
     return db.runTransaction((transaction) => attempt(transaction, transaction), {
       maxAttempts: 1,

@@ -27,6 +27,7 @@ export class Reader {
 
   /** Transactions that all lock a document and then write it deadlock. This one takes no lock. */
   async getUnlocked<Name extends CollectionName>(collection: Name, id: string) {
+    if (!this.transaction) return this.get(collection, id);
     return this.note(collection, await this.db.doc(`${collection}/${id}`).get());
   }
 
@@ -55,11 +56,12 @@ export class Reader {
   }
 
   /**
-   * Locks are created, not read: each is taken to be free until creating it has failed.
-   * Reading first would make every guest in a rush wait on the same document.
+   * Locks are created, not read: a transaction takes each to be free until creating it has failed.
+   * Reading it there would make every guest in a rush wait on the same document.
    */
   async isTaken(path: `${CollectionName}/${string}`) {
-    return this.contested.has(path) && (await this.loader.load(path)).exists;
+    if (this.transaction && !this.contested.has(path)) return false;
+    return (await this.loader.load(path)).exists;
   }
 
   private note<Name extends CollectionName>(collection: Name, snapshot: DocumentSnapshot) {

@@ -24,7 +24,7 @@ const FLUSH_TIMEOUT = 10 * SECOND;
 export interface Outcome<Answer extends Result = Result> {
   id: string;
   result: Answer | Refusal<"not_saved">;
-  /** `undecided`: the phone does not know the code, so the door must `letIn` or `withdraw`. */
+  /** `undecided`: the phone does not know the code, so the door must `confirm` or `withdraw`. */
   sync: "done" | "pending" | "undecided";
 }
 

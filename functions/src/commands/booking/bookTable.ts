@@ -18,6 +18,7 @@ async function upcomingAtMost(reader: Reader, guestId: string, now: number) {
 export const bookTableHandler = handle(bookTable, {
   // The event must not be cancelled, nor the table removed, between the read and the commit.
   transactional: true,
+  rushed: true,
 
   async read(reader, { venueId, eventId, tableId }, { caller, now }) {
     const [event, table, locks, upcomingBookings] = await Promise.all([
