@@ -11,9 +11,9 @@ test.each([
   ["placeOrder", 2],
   ["callWaiter", 2],
   ["setOrderStatus", 2],
+  ["recordPayment", 2],
   // Its two reads run side by side.
   ["bookTable", 3],
-  ["recordPayment", 3],
 ])("%s makes %i requests to Firestore", async (type, roundTrips) => {
   const scene = await setScene(await newClub());
   const sender = SAMPLES[type].by[0] === "owner" ? scene.owner : scene.manager;

@@ -147,6 +147,15 @@ test("payments cover orders oldest first, and short cash is refused", async () =
   expect(await pay(801)).toEqual({ ok: false, reason: "already_paid", dueCents: 800 });
 });
 
+test("a payment also covers an order that its sender had not heard of", async () => {
+  const { club, waiter, lager, order, bookingId } = await seated();
+  const known = await waiter.does("placeOrder", order(lineOf(lager)));
+  await waiter.does("placeOrder", order(lineOf(lager)));
+  const payment = { bookingId, method: "card", amountCents: 1_600, orderIds: [known, "unsent"] };
+  await waiter.does("recordPayment", payment);
+  expect(await club.all("orders")).toMatchObject([{ paid: true }, { paid: true }]);
+});
+
 test("a table that owes €60 ten minutes after the end can still pay", async () => {
   const { club, waiter, order, bookingId } = await seated();
   await waiter.does("placeOrder", order(lineOf(await club.addItem({ priceCents: 6_000 }))));

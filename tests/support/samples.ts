@@ -105,7 +105,9 @@ export const SAMPLES: Record<string, Sample> = {
   acknowledgeCall: waiter(async (scene) => ({
     callId: await scene.owner.does("callWaiter", await only(scene.after("scanEntry"))),
   })),
-  recordPayment: waiter((scene) => only(ordered(scene), byCard)),
+  recordPayment: waiter((scene) =>
+    ordered(scene).then(({ bookingId, id }) => ({ bookingId, orderIds: [id], ...byCard })),
+  ),
   recordDeposit: waiter(({ booked }) => only(booked(), byCard)),
   chargeShortfall: waiter(({ booked }) =>
     only(booked({ minSpendCents: 500 }), { amountCents: 500 }),

@@ -1,3 +1,4 @@
+import { LIMITS } from "@banquette/domain/limits";
 import type { Booking } from "@banquette/domain/model/booking";
 import type { PaymentMethod } from "@banquette/domain/model/payment";
 import { splitEvenly } from "@banquette/domain/money";
@@ -43,9 +44,12 @@ export function useCheckout(booking: Booking) {
   const mayInsist = !online && request.reason === "already_paid";
 
   const confirm = handleSubmit(async (fields) => {
+    const bill = {
+      bookingId: booking.id,
+      orderIds: booking.orderIds.slice(-LIMITS.ordersNamedInPayment),
+    };
     const result =
-      method &&
-      (await request.send({ ...fields, method, bookingId: booking.id, happened: mayInsist }));
+      method && (await request.send({ ...fields, ...bill, method, happened: mayInsist }));
     if (!method || !result?.ok) return;
     const changeCents = changeFor({ ...fields, method });
     const summary = [

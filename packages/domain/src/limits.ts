@@ -5,6 +5,7 @@ export const LIMITS = {
   seatsPerTable: 30,
   linesPerOrder: 100,
   quantityPerLine: 999,
+  ordersNamedInPayment: 100,
   amountCents: 100_000_000,
   upcomingBookingsPerGuest: 20,
   importBytes: 1_000_000,

@@ -1,3 +1,4 @@
+import { mayHaveEnded } from "@banquette/domain/model/booking";
 import { placeOrder } from "@banquette/domain/service/placeOrder";
 import { handle } from "../../runner/handler";
 
@@ -9,13 +10,12 @@ export const placeOrderHandler = handle(placeOrder, {
       reader.getMany("menuItems", itemIds),
     ]);
     const prices = new Map(items.map((item) => [item.id, item.priceCents]));
-    const isCurrent =
-      now < (booking?.expectedEndAt ?? 0) &&
-      lines.every((line) => prices.get(line.menuItemId) === line.priceCents);
+    const hasOldPrice = lines.some((line) => prices.get(line.menuItemId) !== line.priceCents);
+    const needsEvent = booking && (hasOldPrice || mayHaveEnded(booking, now));
     return {
       booking,
       items,
-      event: isCurrent ? null : await reader.get("events", booking?.eventId),
+      event: needsEvent ? await reader.get("events", booking.eventId) : null,
     };
   },
 });

@@ -3,5 +3,11 @@ import { handle } from "../../runner/handler";
 import { readBill } from "./readBill";
 
 export const recordPaymentHandler = handle(recordPayment, {
-  read: (reader, { bookingId }) => readBill(reader, bookingId),
+  async read(reader, { bookingId, orderIds }) {
+    const [bill] = await Promise.all([
+      readBill(reader, bookingId),
+      reader.getMany("orders", orderIds ?? []),
+    ]);
+    return bill;
+  },
 });

@@ -46,6 +46,8 @@ export type Booking = z.infer<typeof bookingSchema>;
 export const isLive = ({ status }: Pick<Booking, "status">) =>
   status === "confirmed" || status === "checked_in";
 
+export const mayHaveEnded = ({ expectedEndAt }: Booking, now: number) => now >= expectedEndAt;
+
 /** What a booking's orders, calls and payments carry, for queries and access rules. */
 export const bookingLinks = ({ id, venueId, eventId, guestId }: Booking) => ({
   bookingId: id,

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { accept, refuse } from "../commands/decision";
 import { defineCommand } from "../commands/define";
 import { amountCents, documentId, orDefault } from "../fields";
+import { LIMITS } from "../limits";
 import { paymentMethodSchema } from "../model/payment";
 import { amountDue, postPayment, type BillState } from "./ledger";
 
@@ -13,6 +14,8 @@ const fields = z.object({
   receivedCents: amountCents.nullish(),
   /** On top of the amount, and never part of the bill. */
   tipCents: orDefault(amountCents, 0),
+  /** The bill's orders, as far as the sender knows them. Saves the server a round trip. */
+  orderIds: z.array(documentId).max(LIMITS.ordersNamedInPayment).nullish(),
 });
 
 /** Negative while the cash is short, and null for a card. */
