@@ -25,6 +25,7 @@ async function setUp() {
 }
 
 const edit = (item, fields) => ({ changes: [changeOf(item, { ...item, ...fields })] });
+const add = (fields) => ({ changes: [changeOf(undefined, fields)] });
 
 test("importing again updates rather than doubles, and the price that a waiter quoted holds", async () => {
   const { club, manager, importOf, centralBar, rose } = await setUp();
@@ -73,6 +74,21 @@ test("an item cannot take the name of another in its section", async () => {
   const { manager, lager } = await setUp();
   const reply = await manager.send("saveMenuItems", edit(lager, { section: "Wine", name: "rose" }));
   expect(reply).toEqual({ ok: false, reason: "item_exists" });
+});
+
+test("two managers add one name to a section at once, and it is listed once, last", async () => {
+  const { manager, colleague, centralBar, lager } = await setUp();
+  await Promise.all([
+    manager.send("saveMenuItems", add({ ...lager, name: "Ale" })),
+    colleague.send("saveMenuItems", add({ ...lager, name: "Ale" })),
+  ]);
+  expect(await centralBar()).toEqual(["Lager 8", "Ale 8", "Rosé 85"]);
+});
+
+test("an item joins a section that its sender spelt another way", async () => {
+  const { manager, centralBar, lager } = await setUp();
+  await manager.does("saveMenuItems", add({ ...lager, section: "BEER", name: "Ale" }));
+  expect(await centralBar()).toEqual(["Lager 8", "Ale 8", "Rosé 85"]);
 });
 
 test("a removed item is archived, takes no edits, and returns under its own id", async () => {
@@ -135,11 +151,12 @@ test("only the venue's own manager changes its menu", async () => {
 });
 
 test("a menu takes 2,000 items in one import, and no more", async () => {
-  const { club, manager, importOf } = await setUp();
+  const { club, manager, importOf, lager } = await setUp();
   const fileOf = (count) => ["name,price", ...range(count).map((n) => `Bottle ${n},90`)].join("\n");
 
   const tooMany = await manager.send("saveMenuItems", await importOf(fileOf(1_998)));
   expect(tooMany).toEqual({ ok: false, reason: "too_many_items" });
   await manager.does("saveMenuItems", await importOf(fileOf(1_997)));
   expect(await club.all("menuItems")).toHaveLength(2_000);
+  expect(await manager.send("saveMenuItems", add({ ...lager, name: "Ale" }))).toEqual(tooMany);
 });

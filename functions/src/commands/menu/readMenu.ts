@@ -1,3 +1,4 @@
+import type { SectionFields } from "@banquette/domain/setup/menu/fields";
 import { difference } from "es-toolkit";
 import type { Caller } from "../../runner/caller";
 import { atVenueOf } from "../../store/filters";
@@ -10,3 +11,6 @@ export async function readMenu(reader: Reader, ids: string[], caller: Caller) {
   await reader.getMany("menuItems", difference(ids, ownIds));
   return items;
 }
+
+export const readSection = (reader: Reader, { tab, section }: SectionFields, caller: Caller) =>
+  reader.find("menuItems", [["section", "==", section], ["tab", "==", tab], atVenueOf(caller)]);

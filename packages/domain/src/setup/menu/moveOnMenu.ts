@@ -4,6 +4,7 @@ import { defineCommand } from "../../commands/define";
 import { documentId } from "../../fields";
 import { menuSections } from "../../menu/sections";
 import type { MenuItem } from "../../model/menuItem";
+import { STEP } from "./positioner";
 
 function shifted<Entry>(list: Entry[], isMoved: (entry: Entry) => boolean, step: number) {
   const from = list.findIndex(isMoved);
@@ -18,7 +19,7 @@ function repositioned(ordered: MenuItem[]) {
   const positions = ordered.map(({ position }) => position).sort((a, b) => a - b);
   let position = -Infinity;
   return ordered.flatMap((item, index) => {
-    position = Math.max(position + 1, positions[index] ?? 0);
+    position = Math.max(position + STEP, positions[index] ?? 0);
     return position === item.position ? [] : [save("menuItems", { ...item, position })];
   });
 }

@@ -2,7 +2,7 @@ import type { MenuItem } from "../../model/menuItem";
 import type { SectionFields } from "./fields";
 
 /** So small that a whole menu fits between one section's end and the next one's start. */
-const STEP = 1 / 4096;
+export const STEP = 1 / 4096;
 
 const keyOf = ({ tab, section }: SectionFields) => `${tab}\n${section}`;
 

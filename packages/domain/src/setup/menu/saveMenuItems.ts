@@ -8,10 +8,11 @@ import { LIMITS } from "../../limits";
 import { withPrice } from "../../menu/prices";
 import type { MenuItem } from "../../model/menuItem";
 import { editOf, mergeEdit } from "../mergeEdit";
-import { fieldsOf, itemFields, itemKey, type ItemFields } from "./fields";
+import { fieldsOf, itemFields, itemKey, sectionSpeller, type ItemFields } from "./fields";
 import { positioner } from "./positioner";
 
 const changeSchema = z.object({ menuItemId: documentId.nullish(), ...editOf(itemFields) });
+export type MenuChange = z.infer<typeof changeSchema>;
 
 /** The change that turns an item, as its sender saw it, into `after`. With no item, it adds one. */
 export const changeOf = (item: MenuItem | undefined, after: ItemFields) => ({
@@ -20,8 +21,8 @@ export const changeOf = (item: MenuItem | undefined, after: ItemFields) => ({
   after,
 });
 
-/** Whether a change could clash with another item, so that the rule needs the whole menu. */
-export const claimsAName = ({ menuItemId, before, after }: z.infer<typeof changeSchema>) =>
+/** Whether a change could clash with another item. */
+export const claimsAName = ({ menuItemId, before, after }: MenuChange) =>
   !menuItemId || (["tab", "section", "name"] as const).some((key) => before[key] !== after[key]);
 
 const byKey = (items: MenuItem[]) => new Map(items.map((item) => [itemKey(item), item]));
@@ -40,6 +41,8 @@ export const saveMenuItems = defineCommand({
     const menu = new Map(listed.map((item) => [item.id, item]));
     const saved = new Map<string, MenuItem>();
     const positionIn = positioner(listed);
+    const editedIds = new Set(changes.map(({ menuItemId }) => menuItemId));
+    const spell = sectionSpeller(listed.filter(({ id }) => !editedIds.has(id)));
 
     // A removed item that comes back keeps its id, so its sales stay under one line.
     const added = (fields: ItemFields) => {
@@ -56,8 +59,8 @@ export const saveMenuItems = defineCommand({
       const fields = current ? mergeEdit(fieldsOf(current), change) : after;
       if (!fields) return refuse(menuItemId ? "edited_elsewhere" : "item_exists");
 
-      const { priceCents, ...rest } = fields;
-      const position = positionIn(fields, current);
+      const { priceCents, ...rest } = { ...fields, section: spell(fields) };
+      const position = positionIn(rest, current);
       const item = withPrice({ ...(current ?? added(after)), ...rest, position }, priceCents, now);
       if (saved.has(item.id)) return refuse("item_exists");
       saved.set(item.id, item);
