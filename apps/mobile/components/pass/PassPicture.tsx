@@ -1,11 +1,11 @@
 import type { Pass } from "@banquette/domain/booking/pass";
 import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
-import QRCode from "react-native-qrcode-svg";
 import Svg, { G, Rect, Text } from "react-native-svg";
 import { useVenueTime } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 import { colors } from "@/lib/design/tokens";
+import { QrModules } from "../booking/QrModules";
 
 export const PICTURE_SIZE = { width: 280, height: 412 };
 const BAND_HEIGHT = 96;
@@ -35,7 +35,7 @@ export function PassPicture({ pass, ref }: { pass: Pass; ref: Ref<Svg> }) {
         />
       )}
       <G transform={`translate(${(PICTURE_SIZE.width - QR.size) / 2} ${QR.top})`}>
-        <QRCode value={booking.entryCode} size={QR.size} />
+        <QrModules code={booking.entryCode} size={QR.size} />
       </G>
       <Line y={372} size={14} fill={colors.ink} bold text={`${table} · ${people}`} />
       <Line y={390} size={11} fill={colors.ink} text={booking.entryCode} />
