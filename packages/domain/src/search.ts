@@ -1,7 +1,11 @@
 import { deburr } from "es-toolkit/string/deburr";
 
-/** Text as it is compared: no case, accents or apostrophes. */
-export const fold = (text: string) => deburr(text).toLowerCase().replace(/['’]/g, "");
+/** Text as it is compared: no case, accents or apostrophes, and one kind of dash. */
+export const fold = (text: string) =>
+  deburr(text)
+    .toLowerCase()
+    .replace(/['‘’]/g, "")
+    .replace(/[\u2010-\u2015]/g, "-");
 
 /** A test for text that holds every word of the query, in any order. */
 export function textMatcher(query: string): (text: string) => boolean {

@@ -35,3 +35,13 @@ export const availabilityNamed = vocabulary([
   [false, "no, n, false, 0, unavailable, sold out, out of stock"],
   [false, "non, faux, indisponible, épuisé, rupture"],
 ]);
+
+const meansTotal = vocabulary([
+  [true, "total, totals, subtotal, grand total, sum, sous-total, total général, totaux, somme"],
+]);
+
+/** A row that adds up those above it has no other word than "Total". */
+export function isTotal(cells: string[]) {
+  const words = cells.filter((cell) => /[a-z]/.test(bare(cell)));
+  return words.length > 0 && words.every(meansTotal);
+}

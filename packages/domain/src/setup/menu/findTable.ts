@@ -2,18 +2,19 @@ import Papa from "papaparse";
 import { unescapeFormula } from "../../csv";
 import { parseAmount } from "../../money";
 import { oneLine } from "../names";
-import { columnNamed } from "./fileWords";
+import { columnNamed, isTotal } from "./fileWords";
 import type { ImportProblem } from "./importProblem";
 
 const DELIMITERS = ["\t", ";", ",", "|"];
 /** Room for a title, a logo and notes above the header. */
 const ROWS_SEARCHED = 50;
 const INVISIBLE = /[\u200B\u2060\uFEFF]/g;
+const BLANK_OR_RULED = /^[-=_:`]*$/;
 
 export interface FoundTable {
   delimiter: string;
   header: string[];
-  /** Numbered as a spreadsheet shows them. */
+  /** Its items and headings, numbered as a spreadsheet shows them. */
   rows: { row: number; cells: string[] }[];
 }
 
@@ -24,10 +25,13 @@ function split(text: string, delimiter: string, preview = 0) {
   return { delimiter, lines: data.map((cells) => cells.map(clean)), errors };
 }
 
-export function isHeader(cells: string[]) {
+function isHeader(cells: string[]) {
   const columns = cells.map(columnNamed);
   return columns.includes("name") && columns.includes("price");
 }
+
+const isFiller = (cells: string[]) =>
+  cells.every((cell) => BLANK_OR_RULED.test(cell)) || isHeader(cells) || isTotal(cells);
 
 /** Two columns copied without their header. Never by commas, which would split "Rosé 12,50". */
 function isNamesAndPrices({ delimiter, lines }: ReturnType<typeof split>) {
@@ -53,6 +57,9 @@ export function findTable(typed: string): FoundTable | ImportProblem {
   return {
     delimiter,
     header: lines[headerIndex] ?? ["name", "price"],
-    rows: lines.map((cells, index) => ({ row: index + 1, cells })).slice(headerIndex + 1),
+    rows: lines
+      .map((cells, index) => ({ row: index + 1, cells }))
+      .slice(headerIndex + 1)
+      .filter(({ cells }) => !isFiller(cells)),
   };
 }

@@ -29,6 +29,11 @@ test.each([
   expect(preview(`tab;section;name;price\n${row}`, bottle).lines).toMatchObject([{ outcome }]);
 });
 
+test("a name with a word processor's dashes and quotes is the same item", () => {
+  const cola = aMenuItem({ name: "Coca-Cola 'Zero'" });
+  expect(preview("name;price\nCoca–Cola ‘Zero’;9", cola).lines).toMatchObject([{ item: cola }]);
+});
+
 test("a section typed in another case joins the one that exists", () => {
   const { lines } = preview("section;name;price\nBOTTLES;Gin;1\nSofts;Cola;1\nsofts;Tea;1", bottle);
   expect(lines.map(({ after }) => after.section)).toEqual(["Bottles", "Softs", "Softs"]);

@@ -17,6 +17,10 @@ test.each(
     "a title and empty rows": "Carte, été;;\n;;\n;Nom;Prix en €\n;Rosé;12,5\n;;\n\n;Magnum;1200",
     "a repeated header": "Name,Price\nRosé,12.50\nName,Price\nMagnum,1200",
     "padding and decomposed accents": " Item_Name , Price \r Rose\u0301 , 12.50 \rMagnum,1200,",
+    totals: "name;price\nRosé;12,50\nSous-total;12,50 EUR\nMagnum;1200\nTOTAL TTC :;1 212,50",
+    "a total under the tabs": "tab,name,price\n,Rosé,12.50\n,Magnum,1200\nTotal,,1212.50",
+    "a code fence": "```csv\nname,price\nRosé,12.50\nMagnum,1200\n```",
+    "ruled lines": "| Name | Price |\n|:---|---:|\n| Rosé | 12,50 |\n| Magnum | 1200 |\n=====",
     "two columns and no header": "Rosé\t12,50\nMagnum\t1200",
   }),
 )("a menu with %s gives the same items", (_form, text) => {
@@ -32,6 +36,10 @@ test("a blank tab or section is the one above, but a section stops with its tab"
     { tab: "vip", section: "Gin", name: "Dry", priceCents: 21_000, available: false },
     { tab: "central", name: "Cola", priceCents: 700, available: true },
   ]);
+});
+
+test("a drink may be called Total, given a section", () => {
+  expect(itemsIn("section,name,price\nShots,Total,6\n,Total Eclipse,7")).toHaveLength(2);
 });
 
 test("columns that mean nothing here are named", () => {

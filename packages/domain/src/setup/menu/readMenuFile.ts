@@ -2,7 +2,7 @@ import { LIMITS } from "../../limits";
 import type { MenuTab } from "../../model/menuItem";
 import { parseAmount } from "../../money";
 import { availabilityNamed, columnNamed, COLUMNS, tabNamed, type Column } from "./fileWords";
-import { findTable, isHeader, type FoundTable } from "./findTable";
+import { findTable, type FoundTable } from "./findTable";
 import type { ImportProblem } from "./importProblem";
 import { splitCellFinder } from "./splitCells";
 
@@ -67,7 +67,6 @@ function readRows(table: FoundTable): MenuFile {
 
   for (const { row, cells } of table.rows) {
     const cell = (column: Column) => cells[columns.indexOf(column)] ?? "";
-    if (!cells.some(Boolean) || isHeader(cells)) continue;
     // A merged cell is saved as its text, then blanks. A section never runs on into the next tab.
     if (cell("tab") && cell("tab") !== tab) [tab, section] = [cell("tab"), ""];
     section = cell("section") || section;

@@ -1,5 +1,5 @@
 import { columnNamed } from "./fileWords";
-import { isHeader, type FoundTable } from "./findTable";
+import type { FoundTable } from "./findTable";
 import type { ImportProblem } from "./importProblem";
 
 const WHOLE_EUROS = /^\D*\d+$/;
@@ -14,7 +14,7 @@ function isTextBesidePrice({ header, rows }: FoundTable, priceIndex: number) {
   if (columnNamed(title)) return columnNamed(title) === "section";
   if (TITLE_OF_PROSE.test(title)) return true;
   const neighbours = rows
-    .filter(({ cells }) => cells[priceIndex] && !isHeader(cells))
+    .filter(({ cells }) => cells[priceIndex])
     .map(({ cells }) => cells[priceIndex + 1])
     .filter((cell) => cell !== "");
   // A row that stops at its price counts against: in such a file, a split row looks complete.
