@@ -1,6 +1,7 @@
 import { DAY, HOUR } from "@banquette/domain/time";
 import { followEvent } from "@banquette/functions/notices/followEvent";
 import { expect, test } from "vitest";
+import { lineOf } from "../support/club";
 import { dependencies, newClub } from "../support/server";
 
 async function bookedClub() {
@@ -52,6 +53,18 @@ test("a new end or title moves the guest's lock and tells nobody", async () => {
   await fire(await edit(club, { endsAt, title: "Nuit Noire" }));
   expect(await locksOf(club)).toMatchObject([{ endsAt }]);
   expect(await club.all("notices")).toEqual([]);
+});
+
+test("a night cut short takes no more calls or orders from its guests", async () => {
+  const club = await newClub();
+  const { guest, booking } = await club.seat();
+  const endsAt = club.event.endsAt - HOUR;
+  await fire(await edit(club, { endsAt }));
+
+  club.setTime(endsAt);
+  const fields = { bookingId: booking.id, lines: [lineOf(club.menu.lager)] };
+  expect((await guest.send("placeOrder", fields)).reason).toBe("booking_closed");
+  expect((await guest.send("callWaiter", fields)).reason).toBe("booking_closed");
 });
 
 test("guests who had cancelled, or who booked after the move, are not told of it", async () => {

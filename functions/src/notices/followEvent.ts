@@ -4,10 +4,13 @@ import type { VenueEvent } from "@banquette/domain/model/event";
 import { noticeFor } from "@banquette/domain/notices/noticeFor";
 import type { Dependencies } from "../dependencies";
 import type { Change } from "../runner/change";
-import { commitFollowUp } from "../runner/followUp";
+import { commitFollowUp, commitUntilDone } from "../runner/followUp";
 import { cancelBookings } from "./cancelBookings";
 import { findLiveBookings } from "./findLiveBookings";
 import { notYetTold } from "./notYetTold";
+
+/** Few, since a scan or an order on any one of them fails the commit. */
+const BOOKINGS_PER_COMMIT = 20;
 
 const tellOfMove = ({ db, now }: Dependencies, { after, changedAt }: Change<VenueEvent>) =>
   commitFollowUp(db, async (reader) => {
@@ -38,10 +41,21 @@ const moveGuestLocks = ({ db }: Dependencies, eventId: string) =>
     { transactional: true },
   );
 
+/** An expected end that is too early only costs a read, so none is ever put back. */
+const bringExpectedEndsForward = ({ db }: Dependencies, { id, endsAt }: VenueEvent) =>
+  commitUntilDone(db, async (reader) => {
+    const bookings = await findLiveBookings(reader, id);
+    return bookings
+      .filter(({ expectedEndAt }) => expectedEndAt > endsAt)
+      .slice(0, BOOKINGS_PER_COMMIT)
+      .map((booking) => save("bookings", { ...booking, expectedEndAt: endsAt }));
+  });
+
 /** Brings an event's bookings in line with a change to it. Safe to run twice, or late. */
 export async function followEvent(dependencies: Dependencies, change: Change<VenueEvent>) {
   const { before, after } = change;
   if (after.status === "cancelled") return cancelBookings(dependencies, after.id);
   if (after.endsAt !== before.endsAt) await moveGuestLocks(dependencies, after.id);
   if (after.startsAt !== before.startsAt) await tellOfMove(dependencies, change);
+  if (after.endsAt < before.endsAt) await bringExpectedEndsForward(dependencies, after);
 }

@@ -37,7 +37,7 @@ export const bookingSchema = revisionSchema.extend({
   waivedCents: z.int().default(0),
   lastCall: callStateSchema.nullable().default(null),
   createdAt: instant,
-  /** The event's end when it was booked. Until then, a call or an order need not read the event. */
+  /** No later than the event's end. Until then, a call or an order need not read the event. */
   expectedEndAt: instant.default(0),
 });
 export type Booking = z.infer<typeof bookingSchema>;

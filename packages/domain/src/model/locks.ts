@@ -12,7 +12,7 @@ export const guestLockSchema = z.object({
   id: z.string(),
   eventId: z.string(),
   guestId: z.string(),
-  /** The event's end when it was booked, for counting a guest's upcoming bookings. */
+  /** Follows the event's end, for counting a guest's upcoming bookings. */
   endsAt: instant,
 });
 
