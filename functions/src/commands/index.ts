@@ -1,6 +1,5 @@
 import { accountHandlers } from "./account";
 import { bookingHandlers } from "./booking";
-import { cancellationHandlers } from "./cancellation";
 import { doorHandlers } from "./door";
 import { eventHandlers } from "./events";
 import { floorHandlers } from "./floor";
@@ -15,7 +14,6 @@ import { venueHandlers } from "./venue";
 export const handlers = [
   ...accountHandlers,
   ...bookingHandlers,
-  ...cancellationHandlers,
   ...doorHandlers,
   ...eventHandlers,
   ...floorHandlers,

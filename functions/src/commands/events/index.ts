@@ -1,3 +1,4 @@
+import { cancelEventHandler } from "./cancelEvent";
 import { copyEventHandler } from "./copyEvent";
 import { createEventHandler } from "./createEvent";
 import { deleteDraftHandler } from "./deleteDraft";
@@ -6,6 +7,7 @@ import { editEventTablesHandler } from "./editEventTables";
 import { publishEventHandler } from "./publishEvent";
 
 export const eventHandlers = [
+  cancelEventHandler,
   copyEventHandler,
   createEventHandler,
   deleteDraftHandler,

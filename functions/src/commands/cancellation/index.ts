@@ -1,3 +1,0 @@
-import { cancelEventHandler } from "./cancelEvent";
-
-export const cancellationHandlers = [cancelEventHandler];
