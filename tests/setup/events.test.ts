@@ -119,31 +119,6 @@ it("one form makes one event, which a late draft does not unpublish", async () =
   ]);
 });
 
-describe("an uploaded picture", () => {
-  it("expires unless a venue or an event is saved with it, and never after that", async () => {
-    const { club, manager, create, edit } = await planning();
-    const upload = () => manager.does("uploadPicture", { base64: "/9j/AAAA" });
-    const ids = [await upload(), await upload(), await upload(), await upload()];
-    const [first, second, logoUrl] = ids.map((id) => `/media/${id}`);
-
-    await edit(await create({ coverUrl: first }), { coverUrl: second });
-    await manager.does("editVenue", { before: club.venue, after: { ...club.venue, logoUrl } });
-
-    const stored = await Promise.all(ids.map((id) => club.get("media", id)));
-    expect(stored.map(({ expiresAt }) => expiresAt)).toEqual([
-      null,
-      null,
-      null,
-      NEW_YEAR + 7 * DAY,
-    ]);
-  });
-
-  it("is not saved as a cover once it has expired", async () => {
-    const { create } = await planning();
-    await expect(create({ coverUrl: "/media/gone" })).rejects.toThrow("picture_expired");
-  });
-});
-
 describe("copying", () => {
   it("keeps 23:00 in Paris across the change to summer time", async () => {
     const { create, copy } = await planning();

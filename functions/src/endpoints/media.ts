@@ -2,6 +2,8 @@ import { FUNCTIONS_REGION } from "@banquette/domain/backend";
 import { documentId } from "@banquette/domain/fields";
 import { rasterTypeOf } from "@banquette/domain/model/media";
 import { onRequest } from "firebase-functions/https";
+import { onSchedule } from "firebase-functions/scheduler";
+import { expireUnshown } from "../media/expireUnshown";
 import { dependencies } from "../runtime";
 import { Reader } from "../store/reader";
 
@@ -26,3 +28,8 @@ export const media = onRequest({ region: FUNCTIONS_REGION }, async ({ method, pa
   if (type) response.set(HEADERS).type(type).send(Buffer.from(picture.base64, "base64"));
   else response.sendStatus(404);
 });
+
+export const sweepMedia = onSchedule(
+  { schedule: "every day 12:00", region: FUNCTIONS_REGION, memory: "1GiB", timeoutSeconds: 540 },
+  () => expireUnshown(dependencies),
+);

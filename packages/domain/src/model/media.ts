@@ -1,15 +1,18 @@
 import { z } from "zod";
 import { instant } from "../fields";
+import { DAY } from "../time";
 
 /** An uploaded picture. It is never replaced, which is what lets every cache keep it for good. */
 export const mediaSchema = z.object({
   id: z.string(),
   venueId: z.string(),
   base64: z.string().default(""),
-  /** Null for good once a venue or an event has been saved with it. */
+  /** Null while a venue or an event shows it. */
   expiresAt: instant.nullable().default(null),
 });
 export type Media = z.infer<typeof mediaSchema>;
+
+export const UNSHOWN_PICTURE_KEPT = 7 * DAY;
 
 const PICTURE_BYTES = 500_000;
 export const PICTURE_BASE64_LENGTH = Math.floor(PICTURE_BYTES / 3) * 4;

@@ -1,17 +1,20 @@
 import { z } from "zod";
 import { accept, refuse, save } from "../../commands/decision";
 import { defineCommand } from "../../commands/define";
-import { MEDIA_PATH, PICTURE_BASE64_LENGTH, rasterTypeOf, type Media } from "../../model/media";
-import { DAY } from "../../time";
-
-const KEPT_UNUSED = 7 * DAY;
+import {
+  MEDIA_PATH,
+  PICTURE_BASE64_LENGTH,
+  rasterTypeOf,
+  UNSHOWN_PICTURE_KEPT,
+  type Media,
+} from "../../model/media";
 
 export interface UploadState {
   /** The uploaded picture that a form is putting to use, if any. */
   upload: Media | "expired" | null;
 }
 
-/** It never expires again, even once replaced: copies of an event share its cover. */
+/** The picture that it replaces is left to the daily sweep: copies of an event share its cover. */
 export const keepUpload = (upload: Media | null) =>
   upload?.expiresAt ? [save("media", { ...upload, expiresAt: null })] : [];
 
@@ -24,7 +27,7 @@ export const uploadPicture = defineCommand({
     if (!venueId) return refuse("not_found");
     if (base64.length > PICTURE_BASE64_LENGTH) return refuse("picture_too_large");
     if (!rasterTypeOf(base64) || /[^A-Za-z0-9+/=]/.test(base64)) return refuse("not_a_picture");
-    const picture = { id, venueId, base64, expiresAt: now + KEPT_UNUSED };
+    const picture = { id, venueId, base64, expiresAt: now + UNSHOWN_PICTURE_KEPT };
     return accept([save("media", picture)], { url: MEDIA_PATH + id });
   },
 });
