@@ -5,6 +5,7 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { launch, settle } from "@/test/launch";
 import { notifications } from "@/test/notifications";
+import config from "../app.json";
 
 const HINT = /Notifications are off/;
 const pendingTimes = () =>
@@ -111,6 +112,16 @@ test("an event's title stays text where notifications are read as HTML", async (
     Platform.OS === "android" ? "R&amp;B &lt;3 at Le Test" : "R&B <3 at Le Test",
   );
 });
+
+if (Platform.OS === "android") {
+  test("the status bar's icon is one that the build links", async () => {
+    await launch("/profile");
+
+    const { smallIcon } = notifications.pending()[0].notification.android;
+    const [, { assets }] = config.expo.plugins.find(([name]) => name === "expo-asset");
+    expect(assets).toContain(`./assets/${smallIcon}.png`);
+  });
+}
 
 test("a tap that launches the app opens the pass", async () => {
   notifications.launchedBy = { id: "booking" };

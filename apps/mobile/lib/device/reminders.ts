@@ -11,6 +11,9 @@ import { escape } from "es-toolkit/string/escape";
 import { Platform } from "react-native";
 import type { ReminderService } from "../services";
 
+/** The drawable that app.json's `expo-asset` plugin links. */
+const SMALL_ICON = "reminder_icon";
+
 const allows = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
@@ -51,7 +54,7 @@ export function createReminders(): ReminderService {
           id,
           title: asText(title),
           body: asText(body),
-          android: { channelId: channel.id, pressAction: { id: "default" } },
+          android: { channelId: channel.id, smallIcon: SMALL_ICON, pressAction: { id: "default" } },
           ios: { sound: "default" },
         },
         {
