@@ -28,10 +28,11 @@ export function createSettingsStore(shelf: Shelf) {
 
   return {
     store,
+    /** Applies at once, and resolves to whether it will outlast a restart. */
     async update(change: Partial<Settings>) {
       if (!store.getState().restored) await restoring;
       store.setState(change);
-      await shelf.write("settings", settingsSchema.parse(store.getState()));
+      return shelf.write("settings", settingsSchema.parse(store.getState()));
     },
   };
 }

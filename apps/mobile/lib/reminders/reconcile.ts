@@ -9,7 +9,7 @@ interface Memory {
 }
 
 interface Dependencies extends Pick<Services, "reminders" | "clock"> {
-  settings: { store: { getState(): Memory }; update(change: Partial<Memory>): Promise<void> };
+  settings: { store: { getState(): Memory }; update(change: Partial<Memory>): Promise<unknown> };
 }
 
 /** Asks once on a device, when there is first something to be reminded of. */
