@@ -1,7 +1,7 @@
 import { PermissionStatus, useCameraPermissions } from "expo-camera";
 import { useEffect, useState } from "react";
 import { prepareQrDecoder } from "@/lib/device/qrDecoder";
-import { useIsInView } from "./useStayAwake";
+import { useIsInView } from "./useIsInView";
 
 export type CameraState = "paused" | "ready" | "unasked" | "denied" | "unavailable";
 

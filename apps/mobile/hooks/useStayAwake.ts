@@ -1,15 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useApp } from "./useApp";
-
-/** Whether this screen is the one in front of the user. Screens stay mounted when covered. */
-export function useIsInView() {
-  const { connectivity } = useApp().services;
-  const [foreground, setForeground] = useState(true);
-  useEffect(() => connectivity.onForegroundChange(setForeground), [connectivity]);
-  return useIsFocused() && foreground;
-}
+import { useIsInView } from "./useIsInView";
 
 export function useStayAwake() {
   const { newId } = useApp().services;

@@ -1,4 +1,4 @@
-/** Every stated limit. Input past one is refused before any work is done on it. */
+/** Input past one of these is refused before any work is done on it. */
 export const LIMITS = {
   tablesPerVenue: 500,
   menuItemsPerVenue: 2_000,

@@ -1,7 +1,7 @@
 import type { VenueEvent } from "../model/event";
 import { HOUR } from "../time";
 
-type Schedule = Pick<VenueEvent, "startsAt" | "endsAt">;
+export type Schedule = Pick<VenueEvent, "startsAt" | "endsAt">;
 
 /** A night belongs to its event, not to a calendar day: doors at 00:30 are "tonight" at noon. */
 const TONIGHT_HORIZON = 14 * HOUR;

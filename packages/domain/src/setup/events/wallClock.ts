@@ -1,7 +1,7 @@
 import { TZDate } from "@date-fns/tz";
 import { memoize } from "es-toolkit/function/memoize";
 import { z } from "zod";
-import type { VenueEvent } from "../../model/event";
+import type { Schedule } from "../../events/schedule";
 import { DAY } from "../../time";
 
 const calendarDate = z.iso
@@ -16,8 +16,6 @@ export const wallHoursSchema = z.object({
   closes: clockTime,
 });
 export type WallHours = z.infer<typeof wallHoursSchema>;
-
-type Schedule = Pick<VenueEvent, "startsAt" | "endsAt">;
 
 /** A bare date parses as UTC, where every day is as long as the next. */
 export const daysAfter = (date: string, days: number) =>
