@@ -47,7 +47,7 @@ const handover = (login: string, password: string) => `
   Identifier: ${login}
   Password:   ${password}
 
-The password is shown only now. The manager enters both under Profile > Staff sign-in.`;
+The password is shown only now. The manager enters both under Staff sign-in.`;
 
 async function create({ project, manager, login, ...venue }: z.output<typeof createOptions>) {
   login ??= suggestIdentifier(venue.name, manager);
