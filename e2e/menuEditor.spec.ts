@@ -54,13 +54,12 @@ test("a price that another manager changed is not overwritten, and the form asks
 }) => {
   const club = await newClub();
   const { id } = club.menu.champagne;
-  const colleague = await club.staff("manager");
   const phone = await device(EditorDevice);
   await phone.open(club, "menu");
 
   await phone.item("Champagne").click();
   await phone.field("Price (€)").fill("130");
-  await colleague.does("setItemPrice", { menuItemId: id, priceCents: 15_000 });
+  await club.reprice(id, 15_000);
   await expect(phone.text("€150.00")).toBeVisible();
   await phone.tap("Save");
   await expect(phone.text(/Someone else has just changed this too/)).toBeVisible();

@@ -73,12 +73,12 @@ test("a guest sets no price, total, status or place in the queue", async () => {
 });
 
 test("a waiter's quote holds if the item had that price since a day before the event", async () => {
-  const { club, guest, waiter, manager, champagne, order } = await seated();
+  const { club, guest, waiter, champagne, order } = await seated();
   const at = (priceCents) => order({ ...lineOf(champagne), priceCents });
   club.setTime(club.event.startsAt - DAY - 1);
-  await manager.does("setItemPrice", { menuItemId: champagne.id, priceCents: 13_000 });
+  await club.reprice(champagne.id, 13_000);
   club.setTime(Date.now());
-  await manager.does("setItemPrice", { menuItemId: champagne.id, priceCents: 14_000 });
+  await club.reprice(champagne.id, 14_000);
 
   expect(await waiter.send("placeOrder", at(13_000))).toMatchObject({
     totalCents: 13_000,

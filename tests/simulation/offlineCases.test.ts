@@ -149,9 +149,7 @@ test("an order queued at €120 stays €120 when the price becomes €140", asy
   const waiter = await world.phone("waiter");
   waiter.setCondition("airplane");
   await waiter.does("placeOrder", { bookingId, lines: [lineOf(champagne)] });
-  await (
-    await club.staff("manager")
-  ).does("setItemPrice", { menuItemId: champagne.id, priceCents: 14_000 });
+  await club.reprice(champagne.id, 14_000);
   await world.server.reload();
 
   await world.recover();

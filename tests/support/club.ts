@@ -5,6 +5,7 @@ import type { Table } from "@banquette/domain/model/floor";
 import type { MenuItem } from "@banquette/domain/model/menuItem";
 import type { Profile, StaffRole } from "@banquette/domain/model/profile";
 import type { Venue } from "@banquette/domain/model/venue";
+import { changeOf } from "@banquette/domain/setup/menu/saveMenuItems";
 import {
   aGuest,
   aMenuItem,
@@ -142,6 +143,11 @@ export async function openClub(emulated: Dependencies, options: ClubOptions = {}
     return { ...booked, booking: await get("bookings", id) };
   }
 
+  async function reprice(menuItemId: string, priceCents: number) {
+    const [manager, item] = await Promise.all([staff("manager"), get("menuItems", menuItemId)]);
+    await manager.does("saveMenuItems", { changes: [changeOf(item, { ...item, priceCents })] });
+  }
+
   return {
     dependencies,
     runCommand,
@@ -153,6 +159,7 @@ export async function openClub(emulated: Dependencies, options: ClubOptions = {}
     staff,
     book,
     seat,
+    reprice,
     addEvent,
     addTable,
     addItem,

@@ -192,10 +192,6 @@ export const SAMPLES: Record<string, Sample> = {
     ...edit(area, { width: 5 }),
   })),
   removeArea: manager(async (scene) => ({ areaId: await scene.manager.does("addArea", area) })),
-  setItemPrice: manager(async (scene) => ({
-    menuItemId: (await newItem(scene)).id,
-    priceCents: 900,
-  })),
   saveMenuItems: manager(({ club }) => ({
     changes: [changeOf(undefined, { ...club.menu.lager, name: uniqueLabel() })],
   })),
