@@ -31,3 +31,9 @@ test("a black accent turns pale, so that a free table never looks like a grey, b
   const { accent } = themeOf({ primaryColor: "#000000", accentColor: "#000000" });
   expect(colord(accent.solid).contrast(colors.outline)).toBeGreaterThan(4.5);
 });
+
+test("the wash of a bright colour is fainter, so that grey text still reads on it", () => {
+  const opacityOf = (color: string) =>
+    colord(themeOf({ primaryColor: color, accentColor: color }).wash[0]).alpha();
+  expect(["#4B1FA8", "#FFFF00", "#FFFFFF"].map(opacityOf)).toEqual([0.2, 0.08, 0.08]);
+});

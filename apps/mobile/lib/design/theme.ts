@@ -10,11 +10,13 @@ export type Tone = "accent" | "neutral" | "good" | "caution" | "bad" | "info";
 
 const TEXT_CONTRAST = 4.5;
 const TINT = 0.15;
+const WASH = 0.2;
 
-/** The colour's tint as it shows on the lightest surface, where text on it is hardest to read. */
-function tintOnRaised(color: string) {
-  const [top, ground] = [colord(color).toRgb(), colord(colors.raised).toRgb()];
-  const blend = (channel: "r" | "g" | "b") => top[channel] * TINT + ground[channel] * (1 - TINT);
+/** A see-through colour as it shows on a surface. */
+function laidOver(surface: string, color: string, opacity: number) {
+  const [top, ground] = [colord(color).toRgb(), colord(surface).toRgb()];
+  const blend = (channel: "r" | "g" | "b") =>
+    top[channel] * opacity + ground[channel] * (1 - opacity);
   return colord({ r: blend("r"), g: blend("g"), b: blend("b") }).toHex();
 }
 
@@ -33,11 +35,21 @@ function fillOf(color: string) {
   return { gradient: [base.toHex(), end.toHex()] as const, text };
 }
 
+/** Fainter for a bright colour, since text is only sure to read up to the lightest surface. */
+function washOf(color: string) {
+  const darkness = (shade: string) => colord(shade).contrast(colors.paper);
+  let opacity = WASH;
+  while (darkness(laidOver(colors.ground, color, opacity)) < darkness(colors.raised))
+    opacity -= 0.01;
+  const base = colord(color);
+  return [base.alpha(opacity).toRgbString(), base.alpha(0).toRgbString()] as const;
+}
+
 const toneOf = (color: string) => ({
   solid: color,
   tint: colord(color).alpha(TINT).toRgbString(),
   /** Readable on every surface and on the tint. */
-  text: lightenUntilReadable(color, tintOnRaised(color)),
+  text: lightenUntilReadable(color, laidOver(colors.raised, color, TINT)),
 });
 
 const STATUS_TONES = {
@@ -53,13 +65,12 @@ export function themeOf({ primaryColor, accentColor }: Brand) {
   // Black would lighten to the grey of a disabled button or a booked table.
   const isBlackish = colord(accentColor).isDark() && colord(accentColor).toHsl().s < 10;
   const accent = isBlackish ? colors.copy : lightenUntilReadable(accentColor, colors.ground);
-  const primary = colord(primaryColor);
   return {
     ...STATUS_TONES,
     accent: toneOf(accent),
     accentFill: fillOf(accent),
     primaryFill: fillOf(primaryColor),
-    wash: [primary.alpha(0.2).toRgbString(), primary.alpha(0).toRgbString()] as const,
+    wash: washOf(primaryColor),
   };
 }
 
