@@ -1,17 +1,18 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useAppFonts } from "@/hooks/useAppFonts";
-import { colors } from "@/lib/design/tokens";
+import { colors, space } from "@/lib/design/tokens";
 
 /** For a message that must show when the router, or the whole app, cannot. */
 export function BareScreen({ children }: { children: ReactNode }) {
   return (
-    <View role="main" style={styles.screen}>
+    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
       {useAppFonts() && children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: "center", backgroundColor: colors.ground },
+  screen: { backgroundColor: colors.ground },
+  content: { flexGrow: 1, justifyContent: "center", paddingVertical: space.huge },
 });

@@ -15,13 +15,13 @@ export function AmountRow({ label, detail, cents, total, ink }: Props) {
   const amount = useMoney().exact(cents);
   return (
     <Row
-      wrap={total}
+      wrap
       gap="md"
       accessible
       role="group"
       aria-label={[label, amount, detail].filter(Boolean).join(", ")}
     >
-      <Column style={total ? { flexGrow: 1 } : { flex: 1 }}>
+      <Column style={total ? { flexGrow: 1 } : { flex: 1, minWidth: "40%" }}>
         <Text variant={total ? "row" : "body"} ink={total ? "text" : "copy"}>
           {label}
         </Text>
@@ -31,7 +31,7 @@ export function AmountRow({ label, detail, cents, total, ink }: Props) {
           </Text>
         )}
       </Column>
-      <Text variant={total ? "money" : "row"} ink={ink}>
+      <Text variant={total ? "money" : "row"} ink={ink} style={{ marginLeft: "auto" }}>
         {amount}
       </Text>
     </Row>

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOnline } from "@/hooks/useApp";
-import { colors, space } from "@/lib/design/tokens";
+import { colors, PINNED_TEXT_SCALE, space } from "@/lib/design/tokens";
 import { Icon } from "./Icon";
 import { Insets } from "./Insets";
 import { Row } from "./Layout";
@@ -22,7 +22,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
       {!online && (
         <Row role="alert" justify="center" style={[styles.strip, { paddingTop: top + space.sm }]}>
           <Icon name="cloud-offline" size={16} color={colors.paper} />
-          <Text variant="strongMeta" color={colors.paper}>
+          <Text variant="strongMeta" maxFontSizeMultiplier={PINNED_TEXT_SCALE} color={colors.paper}>
             {t("common.offline")}
           </Text>
         </Row>

@@ -7,16 +7,18 @@ interface Props {
   ink?: Ink;
   /** Takes the width of its text, in a row that wraps. */
   snug?: boolean;
+  /** For a value that runs to sentences. */
+  prose?: boolean;
 }
 
 /** A capital label over its value. Several share a row equally. */
-export function Fact({ label, value, ink, snug }: Props) {
+export function Fact({ label, value, ink, snug, prose }: Props) {
   return (
     <Column fill={!snug} gap="xs" accessible>
       <Text variant="label" ink="secondary">
         {label}
       </Text>
-      <Text variant="row" ink={ink}>
+      <Text variant={prose ? "body" : "row"} ink={ink}>
         {value}
       </Text>
     </Column>

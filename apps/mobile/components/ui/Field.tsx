@@ -75,6 +75,7 @@ export function Field({
           placeholderTextColor={colors.secondary}
           selectionColor={theme.accent.solid}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
           secureTextEntry={isSecret && !revealed}
           onFocus={() => setFocused(true)}
           onBlur={() => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/lib/design/theme";
 import { sizes, space } from "@/lib/design/tokens";
@@ -9,6 +9,7 @@ import { Column } from "./Layout";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { ToggleMark } from "./ToggleMark";
+import { useLargeText } from "./useLargeText";
 
 interface Content {
   title: string;
@@ -18,10 +19,14 @@ interface Content {
   trailing?: ReactNode;
 }
 
+function RowIcon(props: ComponentProps<typeof IconTile>) {
+  return useLargeText() ? null : <IconTile {...props} />;
+}
+
 function RowContent({ title, detail, icon, tone, trailing }: Content) {
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <RowIcon icon={icon} tone={tone} />}
       <Column fill>
         <Text variant="row">{title}</Text>
         {!!detail && (

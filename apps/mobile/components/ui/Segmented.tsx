@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
-import { colors, radii, sizes, space } from "@/lib/design/tokens";
+import { colors, PINNED_TEXT_SCALE, radii, sizes, space } from "@/lib/design/tokens";
 import { Fill } from "./Fill";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -28,7 +28,12 @@ export function Segmented<Value extends string>({ options, value, onChange }: Pr
             style={styles.segment}
           >
             {chosen && <Fill colors={accentFill.gradient} />}
-            <Text variant="strongMeta" centred color={chosen ? accentFill.text : colors.secondary}>
+            <Text
+              variant="strongMeta"
+              centred
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              color={chosen ? accentFill.text : colors.secondary}
+            >
               {option.label}
             </Text>
           </Tappable>

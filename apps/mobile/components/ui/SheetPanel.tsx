@@ -1,9 +1,10 @@
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGlide } from "@/hooks/useMotion";
-import { black, colors, radii, sizes, space, white } from "@/lib/design/tokens";
+import { black, colors, PINNED_TEXT_SCALE, radii, sizes, space, white } from "@/lib/design/tokens";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -21,6 +22,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > sizes.column + space.huge;
   const translateY = useGlide(0, { from: space.huge });
+  const [shownHeight, setShownHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrollsUnderFooter = !!footer && contentHeight > shownHeight + 1;
 
   return (
     <View style={[styles.stage, floats && styles.centred, { paddingTop: insets.top + space.xl }]}>
@@ -39,7 +43,12 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
       >
         <Row style={styles.inset}>
           <Column fill>
-            <Text role="heading" aria-level={2} variant="section">
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="section"
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            >
               {title}
             </Text>
           </Column>
@@ -48,6 +57,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          style={scrollsUnderFooter && styles.ruled}
           contentContainerStyle={[styles.inset, styles.content]}
         >
           {children}
@@ -85,4 +97,5 @@ const styles = StyleSheet.create({
   floating: { maxWidth: sizes.column, borderRadius: radii.picture },
   inset: { paddingHorizontal: space.gutter },
   content: { gap: space.lg },
+  ruled: { borderBottomWidth: 1, borderColor: colors.outline },
 });

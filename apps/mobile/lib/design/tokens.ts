@@ -53,6 +53,9 @@ export const fonts = {
   heavy: "Inter_800ExtraBold",
 } as const;
 
+/** How far text that never scrolls may grow, so that it leaves room for what does. */
+export const PINNED_TEXT_SCALE = 1.5;
+
 const figures: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const typography = {
