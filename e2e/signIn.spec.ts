@@ -58,3 +58,19 @@ test("a code for a new address opens an account, then asks for a name and a phon
     { tableLabel: "V1", guestPhone: "+33 6 39 98 00 03" },
   ]);
 });
+
+test("Back undoes one step of signing up, and keeps what was typed", async ({ device }) => {
+  const email = `${randomUUID()}@guests.example`;
+  const phone = await device(GuestPhone);
+  await phone.page.goto("/sign-in");
+  await phone.tap("Create an account");
+  await phone.fill({ "Full name": "Noé Fictif", Phone: "+33 6 39 98 00 03", Email: email });
+  await phone.tap("Send the code");
+  await expect(phone.heading("Check your email")).toBeVisible();
+
+  await phone.tap("Back");
+  await expect(phone.field("Full name")).toHaveValue("Noé Fictif");
+  await phone.tap("Back");
+  await expect(phone.heading("Welcome")).toBeVisible();
+  await expect(phone.field("Email")).toHaveValue(email);
+});

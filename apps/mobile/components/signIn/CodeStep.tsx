@@ -32,6 +32,7 @@ export function CodeStep({ flow, email }: { flow: GuestSignIn; email: string }) 
     <SignInFrame
       title={t("signIn.check.title")}
       text={t("signIn.check.text", { email })}
+      onBack={flow.changeAddress}
       footer={<SubmitButton label={t("common.continue")} request={redeem} onPress={submit} />}
     >
       <FormField

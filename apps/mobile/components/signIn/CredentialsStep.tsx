@@ -34,7 +34,12 @@ export function CredentialsStep({ flow }: { flow: GuestSignIn }) {
   );
 
   return (
-    <SignInFrame title={t(`signIn.${way}.title`)} text={t(`signIn.${way}.text`)} footer={footer}>
+    <SignInFrame
+      title={t(`signIn.${way}.title`)}
+      text={t(`signIn.${way}.text`)}
+      footer={footer}
+      onBack={way === "password" ? undefined : () => flow.switchTo("password")}
+    >
       {way === "create" && (
         <ContactFields control={control} nameField="displayName" phoneField="phone" />
       )}

@@ -9,13 +9,16 @@ interface Props {
   title: string;
   text: string;
   footer: ReactNode;
+  /** Returns to the step before. Without it, Back leaves the screen. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
-export function SignInFrame({ title, text, footer, children }: Props) {
+export function SignInFrame({ title, text, footer, onBack, children }: Props) {
   return (
-    <Screen title={title} header={<BackHeader parent="/" />} footer={footer}>
-      <ScrollBody>
+    <Screen title={title} header={<BackHeader parent="/" onBack={onBack} />} footer={footer}>
+      {/* Each step starts at its top. */}
+      <ScrollBody key={title}>
         <Column gap="sm">
           <Text role="heading" variant="heading">
             {title}

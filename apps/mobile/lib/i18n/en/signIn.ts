@@ -7,8 +7,8 @@ export const signIn = {
     phoneHint: "The venue uses it to find your booking at the door.",
     email: "Email",
     password: {
-      title: "Welcome back",
-      text: "Sign in to book a table and keep your passes.",
+      title: "Welcome",
+      text: "Sign in or create an account to book a table and keep your passes.",
       passwordLabel: "Password",
       offer: "Sign in with a password",
     },

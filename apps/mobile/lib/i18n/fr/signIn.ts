@@ -9,8 +9,8 @@ export const signIn: typeof en.signIn = {
     phoneHint: "Il sert à retrouver votre réservation à l’entrée.",
     email: "E-mail",
     password: {
-      title: "Ravis de vous revoir",
-      text: "Connectez-vous pour réserver une table et retrouver vos pass.",
+      title: "Bienvenue",
+      text: "Connectez-vous ou créez un compte pour réserver une table et retrouver vos pass.",
       passwordLabel: "Mot de passe",
       offer: "Utiliser un mot de passe",
     },
