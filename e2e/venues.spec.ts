@@ -108,3 +108,18 @@ test("a mistyped link says so and leads back", async ({ device }) => {
   await phone.tap("Back to the start");
   await expect(phone.heading("Where to tonight?")).toBeVisible();
 });
+
+test("the menu opens on a tab that has items, and says when neither has any", async ({
+  device,
+}) => {
+  const club = await newClub();
+  const archive = (item) => club.put("menuItems", { ...item, archived: true });
+  await archive(club.menu.champagne);
+  const phone = await device(GuestPhone);
+  await phone.launchAt(club.venue);
+  await phone.openTab("Menu");
+  await expect(phone.text("Lager")).toBeVisible();
+
+  await Promise.all([club.menu.lager, club.menu.rose].map(archive));
+  await expect(phone.heading("No menu yet")).toBeVisible();
+});

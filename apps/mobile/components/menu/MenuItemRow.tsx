@@ -11,6 +11,7 @@ import { Column, Row } from "../ui/Layout";
 import { Stepper } from "../ui/Stepper";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 
 interface Props {
   item: MenuItem;
@@ -23,53 +24,64 @@ export const MenuItemRow = memo(function MenuItemRow({ item, qty = 0, onQuantity
   const { t } = useTranslation();
   const money = useMoney();
   const available = item.available && !item.archived;
-  const price = (
-    <Row wrap>
-      {!available && <Tag tone={qty > 0 ? "bad" : "neutral"} label={t("menu.soldOut")} />}
-      <Text variant="row" ink={available ? "accent" : "secondary"}>
-        {money.short(item.priceCents)}
-      </Text>
-    </Row>
+  const largeText = useLargeText();
+  const name = (
+    <Text variant="row" ink={available ? "text" : "secondary"}>
+      {!onQuantity && qty > 0 ? `${qty} × ${item.name}` : item.name}
+    </Text>
   );
-
-  return (
-    <Card role="group" aria-label={item.name} style={[styles.row, onQuantity && styles.orderable]}>
-      <Column fill style={styles.name}>
-        <Text variant="row" ink={available ? "text" : "secondary"}>
-          {!onQuantity && qty > 0 ? `${qty} × ${item.name}` : item.name}
-        </Text>
-        {onQuantity && price}
-      </Column>
-      {!onQuantity && price}
-      {onQuantity && qty > 0 && (
-        <Stepper
-          label={item.name}
-          value={qty}
-          min={0}
-          max={available ? LIMITS.quantityPerLine : qty}
-          onChange={(next) => onQuantity(item.id, next)}
-        />
-      )}
-      {onQuantity && qty === 0 && available && (
+  const soldOut = !available && (
+    <Tag tone={qty > 0 ? "bad" : "neutral"} label={t("menu.soldOut")} />
+  );
+  const price = (
+    <Text variant="row" ink={available ? "accent" : "secondary"}>
+      {money.short(item.priceCents)}
+    </Text>
+  );
+  const counter =
+    onQuantity &&
+    (qty > 0 ? (
+      <Stepper
+        label={item.name}
+        value={qty}
+        min={0}
+        max={available ? LIMITS.quantityPerLine : qty}
+        onChange={(next) => onQuantity(item.id, next)}
+      />
+    ) : (
+      available && (
         <IconButton
           icon="add"
           label={t("common.more", { label: item.name })}
           onPress={() => onQuantity(item.id, 1)}
         />
+      )
+    ));
+  const priceIsBelow = largeText || !!onQuantity;
+
+  return (
+    <Card role="group" aria-label={item.name} style={[styles.card, !largeText && styles.row]}>
+      <Column fill={!largeText}>
+        {name}
+        {(priceIsBelow || soldOut) && (
+          <Row wrap>
+            {soldOut}
+            {priceIsBelow && price}
+          </Row>
+        )}
+      </Column>
+      {!priceIsBelow && price}
+      {counter && (
+        <Column style={largeText ? styles.counterBelow : styles.counterBeside}>{counter}</Column>
       )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingVertical: space.sm,
-    borderRadius: radii.field,
-  },
+  card: { minHeight: 56, paddingVertical: space.sm, borderRadius: radii.field },
+  row: { flexDirection: "row", alignItems: "center" },
   // A long name wraps further once the stepper shows, and the plus must stay under the thumb.
-  orderable: { alignItems: "flex-start" },
-  name: { alignSelf: "center" },
+  counterBeside: { alignSelf: "flex-start" },
+  counterBelow: { alignSelf: "flex-end" },
 });

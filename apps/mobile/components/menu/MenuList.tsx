@@ -23,7 +23,11 @@ interface Props {
 export function MenuList({ menu, renderItem }: Props) {
   const { t } = useTranslation();
   const column = useColumn();
-  const [tab, setTab] = useState<MenuTab>("vip");
+  const [chosenTab, setTab] = useState<MenuTab | null>(null);
+  const firstFilledTab = menuTabSchema.options.find((option) =>
+    menu.data?.some((item) => item.tab === option && !item.archived),
+  );
+  const tab = chosenTab ?? firstFilledTab ?? "vip";
   const [typed, setTyped] = useState("");
   const search = useDeferredValue(typed.trim());
   const matches = textMatcher(search);
@@ -37,7 +41,7 @@ export function MenuList({ menu, renderItem }: Props) {
       return heading ? [{ id: `${shown}/${section}`, heading }, ...items] : items;
     }),
   );
-  const emptiness = search ? "noMatch" : "none";
+  const emptiness = !firstFilledTab ? "venues.noMenu" : search ? "menu.noMatch" : "menu.none";
 
   function showTab(next: MenuTab) {
     setTyped("");
@@ -69,11 +73,7 @@ export function MenuList({ menu, renderItem }: Props) {
         }
         empty={
           menu.data ? (
-            <EmptyState
-              icon="wine"
-              title={t(`menu.${emptiness}.title`)}
-              text={t(`menu.${emptiness}.text`)}
-            />
+            <EmptyState icon="wine" title={t(`${emptiness}.title`)} text={t(`${emptiness}.text`)} />
           ) : (
             <NotLoaded load={menu} shape={[56, 56, 56, 56, 56]} />
           )

@@ -7,6 +7,7 @@ export const venues = {
     switchFrom: "{{name}}: change venue",
     none: { title: "No venues yet", text: "Venues appear here as soon as they open for booking." },
     noMatch: { title: "No venue matches", text: "Check the spelling, or try the name of a city." },
+    noMenu: { title: "No menu yet", text: "It appears here as soon as the venue adds it." },
   },
   events: {
     tonight: "Tonight",

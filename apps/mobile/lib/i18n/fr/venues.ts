@@ -15,6 +15,10 @@ export const venues: typeof en.venues = {
       title: "Aucun club trouvé",
       text: "Vérifiez l’orthographe ou essayez le nom d’une ville.",
     },
+    noMenu: {
+      title: "Pas encore de carte",
+      text: "Elle apparaîtra ici dès que le club l’aura ajoutée.",
+    },
   },
   events: {
     tonight: "Ce soir",
