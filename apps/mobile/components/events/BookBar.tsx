@@ -7,14 +7,22 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColumn } from "@/hooks/useColumn";
 import { useMoney } from "@/hooks/useFormat";
 import { useSeating } from "@/hooks/useSeating";
-import { colors, space } from "@/lib/design/tokens";
+import { colors, PINNED_TEXT_SCALE, space } from "@/lib/design/tokens";
 import { Button } from "../ui/Button";
 import { Frost } from "../ui/Frost";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 
-export function BookBar({ event }: { event: VenueEvent }) {
+interface Props {
+  event: VenueEvent;
+  /** The bar lies over the content, which has to clear it. */
+  onHeight: (height: number) => void;
+}
+
+export function BookBar({ event, onHeight }: Props) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const router = useRouter();
   const money = useMoney();
   const { bottom } = useSafeAreaInsets();
@@ -23,31 +31,35 @@ export function BookBar({ event }: { event: VenueEvent }) {
   const cheapest = free?.length ? Math.min(...free.map((table) => minSpendFor(event, table))) : 0;
 
   return (
-    <View style={styles.bar}>
+    <View style={styles.bar} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       <Frost />
-      <Row
+      <Column
         gap="md"
-        style={[useColumn(), { paddingTop: space.md, paddingBottom: bottom + space.md }]}
+        style={[
+          useColumn(),
+          !largeText && styles.sideBySide,
+          { paddingTop: space.md, paddingBottom: bottom + space.md },
+        ]}
       >
-        <Column fill>
+        <Column fill={!largeText}>
           {ownBooking ? (
-            <Text variant="row">{t("events.yourTable", { label: ownBooking.tableLabel })}</Text>
+            <Text variant="row" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              {t("events.yourTable", { label: ownBooking.tableLabel })}
+            </Text>
           ) : (
-            free && (
-              <Text variant="row">
-                {free.length > 0
-                  ? t("events.tablesLeft", { count: free.length })
-                  : t("events.full")}
+            !!load.data?.tables.length && (
+              <Text variant="row" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+                {free?.length ? t("events.tablesLeft", { count: free.length }) : t("events.full")}
               </Text>
             )
           )}
           {!ownBooking && cheapest > 0 && (
-            <Text variant="meta" ink="secondary">
+            <Text variant="meta" ink="secondary" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {t("events.from", { amount: money.short(cheapest) })}
             </Text>
           )}
         </Column>
-        <View style={styles.action}>
+        <View style={!largeText && styles.action}>
           {ownBooking ? (
             <Button
               label={t("bookings.showPass")}
@@ -60,7 +72,7 @@ export function BookBar({ event }: { event: VenueEvent }) {
             />
           )}
         </View>
-      </Row>
+      </Column>
     </View>
   );
 }
@@ -74,5 +86,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
   action: { minWidth: "50%", maxWidth: "62%" },
 });

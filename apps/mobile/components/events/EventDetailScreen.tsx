@@ -8,7 +8,7 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useNativeDriver, useReducedMotion } from "@/hooks/useMotion";
 import { useNow } from "@/hooks/useNow";
-import { colors, space } from "@/lib/design/tokens";
+import { black, colors, sizes, space } from "@/lib/design/tokens";
 import { Callout } from "../ui/Callout";
 import { Fill } from "../ui/Fill";
 import { IconButton } from "../ui/IconButton";
@@ -23,7 +23,8 @@ import { EventTimingTag } from "./EventTimingTag";
 import type { EventAtVenue } from "./WithEvent";
 
 const COVER_HEIGHT = 400;
-const BOOK_BAR_CLEARANCE = 140;
+/** Past this many characters, a title in the page size would fill a small screen. */
+const LONG_TITLE = 40;
 const CLEAR_GROUND = `${colors.ground}00`;
 
 export function EventDetailScreen({ event, venue }: EventAtVenue) {
@@ -39,6 +40,14 @@ export function EventDetailScreen({ event, venue }: EventAtVenue) {
     outputRange: [0, useReducedMotion() ? 0 : COVER_HEIGHT / 3],
     extrapolate: "clamp",
   });
+  const topBarOpacity = scrolled.interpolate({
+    inputRange: [COVER_HEIGHT / 3, COVER_HEIGHT / 2],
+    outputRange: [0, 1],
+    extrapolate: "clamp",
+  });
+  const topBarHeight = insets.top + sizes.touch + 2 * space.md;
+  const [bookBarHeight, setBookBarHeight] = useState(0);
+  const bookable = isBookable(event, now);
 
   return (
     <Screen title={event.title}>
@@ -47,7 +56,9 @@ export function EventDetailScreen({ event, venue }: EventAtVenue) {
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
           useNativeDriver,
         })}
-        contentContainerStyle={{ paddingBottom: insets.bottom + BOOK_BAR_CLEARANCE }}
+        contentContainerStyle={{
+          paddingBottom: (bookable ? bookBarHeight : insets.bottom) + space.xl,
+        }}
       >
         <View style={styles.cover}>
           <Animated.View style={{ transform: [{ translateY: parallax }] }}>
@@ -63,7 +74,11 @@ export function EventDetailScreen({ event, venue }: EventAtVenue) {
         <Column gap="gutter" style={[column, styles.body]}>
           <Column gap="sm" align="flex-start">
             <EventTimingTag event={event} now={now} />
-            <Text role="heading" variant="page" style={styles.title}>
+            <Text
+              role="heading"
+              variant={event.title.length > LONG_TITLE ? "feature" : "page"}
+              style={styles.title}
+            >
               {event.title}
             </Text>
           </Column>
@@ -91,6 +106,13 @@ export function EventDetailScreen({ event, venue }: EventAtVenue) {
           )}
         </Column>
       </Animated.ScrollView>
+      {/* The status bar is light, and so may the cover be. */}
+      <View style={[styles.top, { height: 2 * insets.top }]}>
+        <Fill direction="down" colors={[black(65), black(0)]} />
+      </View>
+      <Animated.View
+        style={[styles.top, styles.topBar, { height: topBarHeight, opacity: topBarOpacity }]}
+      />
       <View style={[column, styles.back, { top: insets.top + space.md }]}>
         <IconButton
           variant="overPicture"
@@ -99,7 +121,7 @@ export function EventDetailScreen({ event, venue }: EventAtVenue) {
           onPress={goBack}
         />
       </View>
-      {isBookable(event, now) && <BookBar event={event} />}
+      {bookable && <BookBar event={event} onHeight={setBookBarHeight} />}
     </Screen>
   );
 }
@@ -108,5 +130,7 @@ const styles = StyleSheet.create({
   cover: { height: COVER_HEIGHT, overflow: "hidden" },
   body: { marginTop: -72 },
   title: { alignSelf: "stretch" },
+  top: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  topBar: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.ground },
   back: { position: "absolute", pointerEvents: "box-none" },
 });

@@ -7,6 +7,7 @@ import { Column, Row } from "../ui/Layout";
 import { Picture } from "../ui/Picture";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 import { EventTimingTag } from "./EventTimingTag";
 import type { EventAtVenue } from "./WithEvent";
 
@@ -17,14 +18,17 @@ export interface ListingProps extends EventAtVenue {
 
 export function EventRow({ event, venue, now, onPress }: ListingProps) {
   const time = useVenueTime(venue);
+  const largeText = useLargeText();
   return (
     <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.row]}>
-      <Picture
-        source={event.coverUrl}
-        venueName={venue.name}
-        initialsSize={28}
-        style={styles.cover}
-      />
+      {!largeText && (
+        <Picture
+          source={event.coverUrl}
+          venueName={venue.name}
+          initialsSize={28}
+          style={styles.cover}
+        />
+      )}
       <Column fill gap="xs">
         <Text variant="label" ink="accent">
           {time.day(event.startsAt)}

@@ -32,7 +32,9 @@ export function NextEventCard({ event, venue, now, onPress }: ListingProps) {
         </Text>
         <Row>
           <Icon name="time" size={16} ink="copy" />
-          <Text ink="copy">{time.hours(event)}</Text>
+          <Text ink="copy" style={styles.hours}>
+            {time.hours(event)}
+          </Text>
         </Row>
       </Column>
     </Tappable>
@@ -41,7 +43,7 @@ export function NextEventCard({ event, venue, now, onPress }: ListingProps) {
 
 const styles = StyleSheet.create({
   card: {
-    height: 380,
+    minHeight: 380,
     justifyContent: "space-between",
     borderRadius: radii.picture,
     borderWidth: 1,
@@ -51,4 +53,5 @@ const styles = StyleSheet.create({
   tags: { padding: space.gutter },
   // The shade grows with the text, so that the title reads on a white or yellow picture.
   caption: { padding: space.gutter, paddingTop: 72 },
+  hours: { flexShrink: 1 },
 });
