@@ -109,3 +109,36 @@ test("the list of tables shows amounts in the device's locale", async ({ device 
   await expect(phone.table("C1")).toContainText("Carré · 12 seats · 1.500,50 € minimum");
   await phone.inspect("table-list");
 });
+
+test("free cancellation is promised only while it is possible", async ({ device }) => {
+  const club = await newClub({ event: { startsAt: Date.now() + DAY } });
+  const phone = await device(GuestPhone);
+  await phone.page.goto(`/event/${club.event.id}/tables`);
+  await phone.table("T1").click();
+  await expect(phone.sheet()).toContainText("Cancel for free");
+
+  await club.put("events", { ...club.event, startsAt: Date.now() + HOUR });
+  await expect(phone.sheet()).toContainText("can’t be changed or cancelled in the app");
+});
+
+test("a link to the tables of a cancelled night offers none", async ({ device }) => {
+  const club = await newClub({ event: { status: "cancelled" } });
+  const phone = await device(GuestPhone);
+  await phone.page.goto(`/event/${club.event.id}/tables`);
+  await expect(phone.text("This event was cancelled.")).toBeVisible();
+  await expect(phone.table("T1")).toBeHidden();
+});
+
+test("on a new device, a link to a booking leads back into its venue", async ({ device }) => {
+  const club = await newClub();
+  const { guest, booking } = await club.book();
+  const phone = await device(GuestPhone);
+  await phone.page.goto(`/booking/${booking.id}`);
+  await phone.tap("Sign in");
+  await phone.enterPassword(await guest.createLogin());
+  await expect(phone.qr()).toBeVisible();
+
+  await phone.tap("Back");
+  await expect(phone.heading("My bookings")).toBeVisible();
+  await expect(phone.button(`${club.venue.name}: change venue`)).toBeVisible();
+});

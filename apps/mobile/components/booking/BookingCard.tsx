@@ -11,6 +11,7 @@ import { Picture } from "../ui/Picture";
 import { Tag } from "../ui/Tag";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 import { BookingStatusTag } from "./BookingStatusTag";
 
 export function BookingCard({
@@ -21,16 +22,19 @@ export function BookingCard({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const time = useVenueTime(venue);
   return (
     <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.card]}>
       <Fill colors={useTheme().wash} />
-      <Picture
-        source={event?.coverUrl ?? ""}
-        venueName={venue?.name ?? ""}
-        initialsSize={28}
-        style={styles.cover}
-      />
+      {!largeText && (
+        <Picture
+          source={event?.coverUrl ?? ""}
+          venueName={venue?.name ?? ""}
+          initialsSize={28}
+          style={styles.cover}
+        />
+      )}
       <Column fill gap="xs">
         {venue && (
           <Text variant="label" ink="accent" numberOfLines={1}>

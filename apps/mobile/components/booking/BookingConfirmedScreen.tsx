@@ -1,5 +1,6 @@
 import type { Pass } from "@banquette/domain/booking/pass";
-import { useRouter } from "expo-router";
+import { isLive } from "@banquette/domain/model/booking";
+import { Redirect, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -24,6 +25,7 @@ export function BookingConfirmedScreen({ pass }: { pass: Pass }) {
   const { top } = useSafeAreaInsets();
   const disc = useGlide(1, { from: 0, springy: true });
   const tick = useGlide(1, { from: 0, springy: true, delay: 200 });
+  if (!isLive(pass.booking)) return <Redirect href={`/booking/${pass.id}`} />;
 
   const footer = (
     <>
@@ -42,8 +44,9 @@ export function BookingConfirmedScreen({ pass }: { pass: Pass }) {
 
   return (
     <Screen title={t("bookings.confirmed.title")} footer={footer}>
+      <Column style={{ height: top }} />
       <ScrollBody>
-        <Column justify="center" gap="xl" style={[styles.body, { paddingTop: top + space.xl }]}>
+        <Column justify="center" gap="xl" style={styles.body}>
           <Animated.View style={[styles.disc, { transform: [{ scale: disc }] }]}>
             <Fill colors={accentFill.gradient} />
             <Animated.View style={{ transform: [{ scale: tick }] }}>
@@ -75,7 +78,7 @@ export function BookingConfirmedScreen({ pass }: { pass: Pass }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1 },
+  body: { flexGrow: 1, paddingTop: space.xl },
   disc: {
     width: 128,
     height: 128,

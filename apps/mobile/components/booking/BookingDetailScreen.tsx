@@ -3,6 +3,7 @@ import { isLive } from "@banquette/domain/model/booking";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useNow } from "@/hooks/useNow";
+import { space } from "@/lib/design/tokens";
 import { AddressRow } from "../events/AddressRow";
 import { AddToWalletButton } from "../pass/AddToWalletButton";
 import { EnlargeableQr } from "../pass/EnlargeableQr";
@@ -38,7 +39,7 @@ export function BookingDetailScreen({ pass }: { pass: Pass }) {
               <EntryCodeText code={booking.entryCode} />
             </>
           ) : (
-            <Text ink="copy" centred>
+            <Text ink="copy" centred style={{ padding: space.md }}>
               {t(booking.status === "cancelled" ? "bookings.voided" : "bookings.over")}
             </Text>
           )}

@@ -1,12 +1,16 @@
 import { minSpendFor } from "@banquette/domain/booking/bookTable";
+import { isBookable } from "@banquette/domain/events/schedule";
 import type { Table } from "@banquette/domain/model/floor";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useColumn, useEndClearance } from "@/hooks/useColumn";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
 import { useSeating } from "@/hooks/useSeating";
 import { useTableBooking } from "@/hooks/useTableBooking";
+import { PINNED_TEXT_SCALE } from "@/lib/design/tokens";
+import { EventDetailScreen } from "../events/EventDetailScreen";
 import type { EventAtVenue } from "../events/WithEvent";
 import { FloorPlan } from "../floorPlan/FloorPlan";
 import { BackHeader } from "../ui/BackHeader";
@@ -21,7 +25,13 @@ import { Text } from "../ui/Text";
 import { TableRow } from "./TableRow";
 import { TableSheet } from "./TableSheet";
 
-export function FloorPlanScreen({ event, venue }: EventAtVenue) {
+/** A link to the tables of a night that is off or over shows the event, which says so. */
+export function FloorPlanScreen(props: EventAtVenue) {
+  const bookable = isBookable(props.event, useNow());
+  return bookable ? <TablePicker {...props} /> : <EventDetailScreen {...props} />;
+}
+
+function TablePicker({ event, venue }: EventAtVenue) {
   const { t } = useTranslation();
   const money = useMoney();
   const time = useVenueTime(venue);
@@ -56,11 +66,13 @@ export function FloorPlanScreen({ event, venue }: EventAtVenue) {
         title={t("plan.title")}
         parent={`/event/${event.id}`}
         action={
-          <IconButton
-            icon={asList ? "map" : "list"}
-            label={t(asList ? "plan.asPlan" : "plan.asList")}
-            onPress={() => setAsList(!asList)}
-          />
+          !!tables?.length && (
+            <IconButton
+              icon={asList ? "map" : "list"}
+              label={t(asList ? "plan.asPlan" : "plan.asList")}
+              onPress={() => setAsList(!asList)}
+            />
+          )
         }
       />
       <Text
@@ -68,7 +80,8 @@ export function FloorPlanScreen({ event, venue }: EventAtVenue) {
         ink="secondary"
         centred
         numberOfLines={1}
-      >{`${event.title} · ${time.day(event.startsAt)}`}</Text>
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      >{`${time.day(event.startsAt)} · ${event.title}`}</Text>
       <Callout text={!chosen && booking.request.error} />
     </>
   );
@@ -109,6 +122,7 @@ export function FloorPlanScreen({ event, venue }: EventAtVenue) {
       )}
       {chosen && focused && (
         <TableSheet
+          event={event}
           table={chosen}
           minSpendCents={minSpendFor(event, chosen)}
           state={stateOf(chosen)}

@@ -1,8 +1,10 @@
 import type { Pass } from "@banquette/domain/booking/pass";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { Fact } from "../ui/Fact";
 import { Column, Row } from "../ui/Layout";
+import { useLargeText } from "../ui/useLargeText";
 
 export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
   const { t } = useTranslation();
@@ -12,18 +14,23 @@ export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
   return (
     <Column gap="lg">
       {event && venue && (
-        <Row align="flex-start">
+        <FactPair>
           <Fact label={t("bookings.date")} value={time.day(event.startsAt)} />
           <Fact label={t("bookings.hours")} value={time.hours(event)} />
-        </Row>
+        </FactPair>
       )}
-      <Row align="flex-start">
+      <FactPair>
         <Fact
           label={t("bookings.table")}
           value={`${booking.tableLabel} · ${t("bookings.people", { count: partySize })}`}
         />
-        <Fact label={t("plan.minSpend")} value={money.short(booking.minSpendCents)} />
-      </Row>
+        <Fact
+          label={t("plan.minSpend")}
+          value={
+            booking.minSpendCents > 0 ? money.short(booking.minSpendCents) : t("plan.noMinSpend")
+          }
+        />
+      </FactPair>
       {arrived > 0 && (
         <Row>
           <Fact
@@ -35,9 +42,23 @@ export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
       )}
       {booking.request !== "" && (
         <Row>
-          <Fact label={t("bookings.request")} value={booking.request} />
+          <Fact prose label={t("bookings.request")} value={booking.request} />
         </Row>
       )}
     </Column>
+  );
+}
+
+function FactPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+  return useLargeText() ? (
+    <>
+      <Row>{first}</Row>
+      <Row>{second}</Row>
+    </>
+  ) : (
+    <Row align="flex-start">
+      {first}
+      {second}
+    </Row>
   );
 }

@@ -1,9 +1,12 @@
+import { cancelCutoff } from "@banquette/domain/booking/cancelBooking";
 import type { Booking } from "@banquette/domain/model/booking";
+import type { VenueEvent } from "@banquette/domain/model/event";
 import type { Table } from "@banquette/domain/model/floor";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useMoney } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
 import type { useTableBooking } from "@/hooks/useTableBooking";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -17,6 +20,7 @@ import { PartyFields } from "./PartyFields";
 import type { TableState } from "./TableRow";
 
 interface Props {
+  event: VenueEvent;
   table: Table;
   minSpendCents: number;
   state: TableState;
@@ -24,10 +28,11 @@ interface Props {
   booking: ReturnType<typeof useTableBooking>;
 }
 
-export function TableSheet({ table, minSpendCents, state, ownBooking, booking }: Props) {
+export function TableSheet({ event, table, minSpendCents, state, ownBooking, booking }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const money = useMoney();
+  const now = useNow();
   const { request, form, confirm, choose } = booking;
   // The form stays put if the table goes while it is open, and the server has the last word.
   const [offered] = useState(state === "free" && !ownBooking);
@@ -46,9 +51,6 @@ export function TableSheet({ table, minSpendCents, state, ownBooking, booking }:
       <>
         <Callout text={justTaken && t("refusal.table_taken")} />
         <SubmitButton label={t("plan.confirm")} request={request} onPress={confirm} />
-        <Text variant="meta" ink="secondary" centred>
-          {t("plan.terms")}
-        </Text>
       </>
     ) : (
       <Callout tone="info" text={t("plan.takenTonight")} />
@@ -60,10 +62,22 @@ export function TableSheet({ table, minSpendCents, state, ownBooking, booking }:
         <Row wrap gap="md" justify="space-between">
           <Fact snug label={t("plan.seatsLabel")} value={table.seats} />
           <Fact snug label={t("plan.categoryLabel")} value={t(`plan.category.${table.category}`)} />
-          <Fact snug label={t("plan.minSpend")} value={money.short(minSpendCents)} ink="accent" />
+          <Fact
+            snug
+            label={t("plan.minSpend")}
+            value={minSpendCents > 0 ? money.short(minSpendCents) : t("plan.noMinSpend")}
+            ink="accent"
+          />
         </Row>
       </Card>
-      {offered && <PartyFields control={form.control} seats={table.seats} />}
+      {offered && (
+        <>
+          <PartyFields control={form.control} seats={table.seats} />
+          <Text variant="meta" ink="secondary">
+            {t(now <= cancelCutoff(event) ? "plan.terms" : "plan.lateTerms")}
+          </Text>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -41,6 +41,8 @@ export function Ticket({ pass, children, actions }: Props) {
           variant="section"
           color={primaryFill.text}
           numberOfLines={3}
+          // Any larger, and the code is pushed off a small screen.
+          maxFontSizeMultiplier={1.5}
         >
           {event?.title ?? t("bookings.untitled")}
         </Text>

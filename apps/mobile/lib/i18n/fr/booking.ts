@@ -18,12 +18,15 @@ export const booking: typeof en.booking = {
     seatsLabel: "Places",
     categoryLabel: "Catégorie",
     minSpend: "Minimum",
+    noMinSpend: "Aucun",
     partySize: "Personnes",
-    upTo: "Cette table accueille jusqu’à {{seats}} pers.",
+    upTo: "Jusqu’à {{seats}} à cette table",
     request: "Demande particulière (facultatif)",
     requestExample: "Un anniversaire, une bouteille au frais, un accès PMR",
     confirm: "Confirmer la réservation",
     terms: "Vous réglez sur place. Annulation gratuite jusqu’à 2 heures avant le début.",
+    lateTerms:
+      "Vous réglez sur place. Une réservation aussi tardive ne peut être ni modifiée ni annulée dans l’application.",
     takenTonight: "Cette table est réservée pour cette soirée.",
     alreadyYours: "Vous avez déjà la table {{label}} pour cette soirée.",
     none: {
