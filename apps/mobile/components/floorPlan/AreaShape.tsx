@@ -33,7 +33,7 @@ export function AreaShape({ area, width, height }: Props) {
   return (
     <View style={[styles.area, isOpenFloor ? styles.open : styles.built, { width, height }]}>
       {area.kind === "dance_floor" && <Fill colors={wash} direction="down" />}
-      <View style={[styles.caption, { width: length }, upright && styles.upright]}>
+      <View style={[styles.caption, { width: length - space.xs }, upright && styles.upright]}>
         {icon && length > ROOM_FOR_AN_ICON && <Icon name={icon} size={13} ink="secondary" />}
         <Text
           variant="tab"

@@ -1,5 +1,6 @@
 import { tableCategorySchema, type TableCategory } from "@banquette/domain/model/floor";
 import { useTranslation } from "react-i18next";
+import { PINNED_TEXT_SCALE } from "@/lib/design/tokens";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { TableShape, type TableLook } from "./TableShape";
@@ -38,7 +39,7 @@ function Key({
   return (
     <Row style={{ gap: 0 }}>
       <TableShape table={{ label: "", seats: 0, category }} look={look} size={20} />
-      <Text variant="meta" ink="secondary">
+      <Text variant="meta" ink="secondary" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {label}
       </Text>
     </Row>

@@ -11,6 +11,7 @@ import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 
 const LOOKS: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
   booking_confirmed: { icon: "checkmark-circle", tone: "good" },
@@ -28,25 +29,26 @@ interface Props {
 
 export function NoticeCard({ notice, venue, onPress }: Props) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const time = useVenueTime(venue);
   const when = (at: number) => t("notices.when", { day: time.day(at), time: time.time(at) });
   const isUnread = notice.readAt === null;
 
   return (
     <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.card]}>
-      <IconTile {...LOOKS[notice.kind]} />
+      {!largeText && <IconTile {...LOOKS[notice.kind]} />}
       <Column fill gap="xs">
-        <Row align="flex-start">
-          <Column fill gap="xs">
+        <Row>
+          <Column fill>
             {venue && (
               <Text variant="label" ink="accent" numberOfLines={1}>
                 {venue.name}
               </Text>
             )}
-            <Text variant="row">{t(`notices.kinds.${notice.kind}.title`)}</Text>
           </Column>
           {isUnread && <Tag tone="solid" label={t("notices.unread")} />}
         </Row>
+        <Text variant="row">{t(`notices.kinds.${notice.kind}.title`)}</Text>
         <Text variant="strongMeta">{notice.eventTitle}</Text>
         <Text ink={isUnread ? "copy" : "secondary"}>
           {t(`notices.kinds.${notice.kind}.text`, {

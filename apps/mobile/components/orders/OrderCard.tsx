@@ -23,20 +23,18 @@ export function OrderCard({ order, time, children }: Props) {
 
   return (
     <Card role="article">
-      <Row align="flex-start">
-        <Row fill wrap gap="xs">
-          {isLiveSale ? (
-            <Tag tone={STATUS_TONES[order.status]} label={t(`orders.status.${order.status}`)} />
-          ) : (
-            <Tag
-              label={order.kind === "sale" ? t("orders.voided") : t(`orders.kind.${order.kind}`)}
-            />
-          )}
-          {isLiveSale && order.paid && (
-            <Tag tone="good" icon="checkmark" label={t("orders.paid")} />
-          )}
-        </Row>
-        <Text variant="section">{money.exact(order.totalCents)}</Text>
+      <Row wrap gap="xs">
+        {isLiveSale ? (
+          <Tag tone={STATUS_TONES[order.status]} label={t(`orders.status.${order.status}`)} />
+        ) : (
+          <Tag
+            label={order.kind === "sale" ? t("orders.voided") : t(`orders.kind.${order.kind}`)}
+          />
+        )}
+        {isLiveSale && order.paid && <Tag tone="good" icon="checkmark" label={t("orders.paid")} />}
+        <Text variant="section" style={{ marginLeft: "auto" }}>
+          {money.exact(order.totalCents)}
+        </Text>
       </Row>
       <Column>
         {order.lines

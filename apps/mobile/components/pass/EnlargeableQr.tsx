@@ -18,7 +18,7 @@ export function EnlargeableQr({ booking }: { booking: Booking }) {
         <Column gap="md" align="center">
           <Row justify="center" gap="xs">
             <Icon name="chevron-up" size={16} ink="secondary" />
-            <Text variant="meta" ink="secondary">
+            <Text variant="meta" ink="secondary" style={{ flexShrink: 1 }}>
               {t("pass.enlargeHint")}
             </Text>
           </Row>

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useVenueTime } from "@/hooks/useFormat";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useStayAwake } from "@/hooks/useStayAwake";
-import { colors, sizes, space } from "@/lib/design/tokens";
+import { colors, PINNED_TEXT_SCALE, sizes, space } from "@/lib/design/tokens";
 import { holdFullBrightness } from "@/lib/device/brightness";
 import { EntryQr } from "../booking/EntryQr";
 import { IconButton } from "../ui/IconButton";
@@ -34,11 +34,22 @@ export function FullScreenQr({ pass: { booking, event, venue } }: { pass: Pass }
       <View style={[styles.paper, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row align="flex-start" style={styles.header}>
           <Column fill>
-            <Text role="heading" variant="section" color={colors.ink} numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="section"
+              color={colors.ink}
+              numberOfLines={2}
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            >
               {event?.title ?? t("bookings.untitled")}
             </Text>
             {event && venue && (
-              <Text variant="meta" color={colors.muted} numberOfLines={1}>
+              <Text
+                variant="meta"
+                color={colors.muted}
+                numberOfLines={1}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              >
                 {`${time.day(event.startsAt)} · ${venue.name}`}
               </Text>
             )}
@@ -50,7 +61,13 @@ export function FullScreenQr({ pass: { booking, event, venue } }: { pass: Pass }
             <EntryQr code={booking.entryCode} size={Math.min(width, height * 0.6, sizes.column)} />
           </Swipe>
           <Column gap="sm" style={styles.caption}>
-            <Text variant="strongMeta" color={colors.muted} centred selectable>
+            <Text
+              variant="strongMeta"
+              color={colors.muted}
+              centred
+              selectable
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            >
               {booking.entryCode}
             </Text>
             <Text variant="heading" color={colors.ink} centred>

@@ -10,10 +10,12 @@ import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Layout";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 
 /** One tap to what the night needs next: the code at the door, then the table. */
 export function TonightsPass({ pass: { id, booking, venue } }: { pass: Pass }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const router = useRouter();
   const { gradient, text: color } = useTheme().accentFill;
   const isInside = booking.status === "checked_in";
@@ -25,13 +27,13 @@ export function TonightsPass({ pass: { id, booking, venue } }: { pass: Pass }) {
       style={[surfaces.card, styles.card]}
     >
       <Fill colors={gradient} />
-      <Icon name="qr-code" size={32} color={color} />
+      {!largeText && <Icon name="qr-code" size={32} color={color} />}
       <Column fill>
         <Text variant="section" color={color}>
           {t("pass.tonight")}
         </Text>
-        <Text variant="strongMeta" color={color}>
-          {compact([venue?.name, t("plan.table", { label: booking.tableLabel })]).join(" · ")}
+        <Text variant="strongMeta" color={color} numberOfLines={2}>
+          {compact([t("plan.table", { label: booking.tableLabel }), venue?.name]).join(" · ")}
         </Text>
       </Column>
       <Icon name="chevron-forward" color={color} />

@@ -1,5 +1,6 @@
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 import { Avatar } from "./Avatar";
 
 export function PersonHeading({
@@ -11,9 +12,10 @@ export function PersonHeading({
   title: string;
   detail?: string | null;
 }) {
+  const largeText = useLargeText();
   return (
     <Row gap="lg">
-      <Avatar name={name} />
+      {!largeText && <Avatar name={name} />}
       <Column fill gap="xs">
         <Text variant="section">{title}</Text>
         <Text variant="meta" ink="secondary">

@@ -21,7 +21,7 @@ export function ProfileScreen() {
   const router = useRouter();
   const { session } = useApp();
   const account = useAccount();
-  const { data: profile } = useProfile();
+  const { data: profile, status, retry } = useProfile();
   const name = profile?.displayName ?? "";
   const { data: venue } = useVenue();
   const [leaving, setLeaving] = useState(false);
@@ -38,6 +38,15 @@ export function ProfileScreen() {
         <Section label={t("myAccount.title")}>
           <RowGroup>
             {profile && <ContactRow profile={profile} />}
+            {account && !profile && (status === "offline" || status === "failed") && (
+              <ListRow
+                icon="refresh"
+                tone="caution"
+                title={t("myAccount.contact.title")}
+                detail={t(`load.${status}.title`)}
+                onPress={retry}
+              />
+            )}
             <PrivacyRow />
           </RowGroup>
         </Section>

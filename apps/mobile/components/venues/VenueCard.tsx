@@ -10,6 +10,7 @@ import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 import { VenueLogo } from "./VenueLogo";
 
 interface Props {
@@ -21,10 +22,17 @@ interface Props {
 export function VenueCard({ venue, current, onPress }: Props) {
   const { t } = useTranslation();
   const { wash, accent } = useTheme();
+  const largeText = useLargeText();
+  const mark = current ? (
+    <Tag tone="solid" label={t("venues.current")} />
+  ) : (
+    <Icon name="arrow-forward" ink="accent" />
+  );
+
   return (
     <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.card]}>
       <Fill colors={[wash[0], accent.tint]} />
-      <VenueLogo venue={venue} size={64} />
+      {!largeText && <VenueLogo venue={venue} size={64} />}
       <Column fill gap="xs">
         <Text variant="section" numberOfLines={2}>
           {venue.name}
@@ -36,13 +44,10 @@ export function VenueCard({ venue, current, onPress }: Props) {
               {venue.city}
             </Text>
           </Column>
+          {largeText && mark}
         </Row>
       </Column>
-      {current ? (
-        <Tag tone="solid" label={t("venues.current")} />
-      ) : (
-        <Icon name="arrow-forward" ink="accent" />
-      )}
+      {!largeText && mark}
     </Tappable>
   );
 }

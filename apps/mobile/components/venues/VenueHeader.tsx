@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAccount } from "@/hooks/useApp";
 import { useVenue } from "@/hooks/useVenue";
-import { sizes, space } from "@/lib/design/tokens";
+import { PINNED_TEXT_SCALE, sizes, space } from "@/lib/design/tokens";
 import { NoticeBell } from "../notices/NoticeBell";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
@@ -17,8 +17,8 @@ export function VenueHeader({ title, children }: { title: string; children?: Rea
   const { t } = useTranslation();
   const router = useRouter();
   const account = useAccount();
-  const { data: venue } = useVenue();
-  const name = venue?.name ?? t("venues.choose");
+  const { data: venue, status } = useVenue();
+  const name = venue?.name ?? t(status === "connecting" ? "common.loading" : "venues.choose");
 
   return (
     <>
@@ -29,7 +29,12 @@ export function VenueHeader({ title, children }: { title: string; children?: Rea
           style={styles.venue}
         >
           {venue && <VenueLogo venue={venue} size={40} />}
-          <Text variant="row" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="row"
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            style={styles.name}
+          >
             {name}
           </Text>
           <Icon name="chevron-down" size={16} ink="secondary" />

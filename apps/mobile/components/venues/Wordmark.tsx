@@ -8,7 +8,9 @@ export function Wordmark() {
   return (
     <Row>
       <Image accessibilityLabel="" source={mark} style={styles.mark} />
-      <Text variant="section">Banquette</Text>
+      <Text variant="section" allowFontScaling={false}>
+        Banquette
+      </Text>
     </Row>
   );
 }
