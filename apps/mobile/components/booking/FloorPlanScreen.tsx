@@ -60,6 +60,9 @@ function TablePicker({ event, venue }: EventAtVenue) {
   const describe = (table: Table) =>
     `${t("plan.table", table)}, ${factsOf(table)}, ${t(`plan.${stateOf(table)}`)}`;
 
+  const subject = ownBooking
+    ? t("events.yourTable", { label: ownBooking.tableLabel })
+    : event.title;
   const header = (
     <>
       <BackHeader
@@ -81,7 +84,7 @@ function TablePicker({ event, venue }: EventAtVenue) {
         centred
         numberOfLines={1}
         maxFontSizeMultiplier={PINNED_TEXT_SCALE}
-      >{`${time.day(event.startsAt)} · ${event.title}`}</Text>
+      >{`${time.day(event.startsAt)} · ${subject}`}</Text>
       <Callout text={!chosen && booking.request.error} />
     </>
   );

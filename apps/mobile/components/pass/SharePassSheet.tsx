@@ -44,12 +44,12 @@ export function SharePassSheet({ pass, onClose }: { pass: Pass; onClose: () => v
   );
   return (
     <Sheet title={t("pass.share.title")} onClose={onClose} footer={footer}>
+      <Text variant="meta" ink="secondary">
+        {t("pass.share.advice")}
+      </Text>
       <View accessible role="img" aria-label={t("pass.share.picture")} style={styles.picture}>
         <PassPicture ref={picture} pass={pass} />
       </View>
-      <Text variant="meta" ink="secondary" centred>
-        {t("pass.share.advice")}
-      </Text>
     </Sheet>
   );
 }
