@@ -8,8 +8,8 @@ import { useCommand } from "@/hooks/useCommand";
 import { useZodForm } from "@/hooks/useZodForm";
 import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
-import { Column, Row } from "../../ui/Layout";
 import { ChipChoice } from "../ChipChoice";
+import { FieldPair } from "../FieldPair";
 import { RemoveButton } from "../RemoveButton";
 import { freeSpot } from "./placement";
 import type { PlanEditor } from "./usePlanEditor";
@@ -71,14 +71,14 @@ export function AreaFormSheet({ area, editor, onClose }: Props) {
         onChange={chooseKind}
       />
       <FormField control={control} name="label" label={t("planEditor.label")} />
-      <Row gap="md" align="flex-start">
-        <Column fill>
+      <FieldPair
+        first={
           <FormField control={control} name="width" kind="amount" label={t("planEditor.width")} />
-        </Column>
-        <Column fill>
+        }
+        second={
           <FormField control={control} name="height" kind="amount" label={t("planEditor.depth")} />
-        </Column>
-      </Row>
+        }
+      />
       {area && (
         <RemoveButton
           label={t("planEditor.removeArea.action")}

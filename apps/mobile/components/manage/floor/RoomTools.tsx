@@ -1,11 +1,10 @@
 import { isTable, type Piece } from "@banquette/domain/model/floor";
 import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { sizes } from "@/lib/design/tokens";
 import { Button } from "../../ui/Button";
 import { Column, Row } from "../../ui/Layout";
-import { Text } from "../../ui/Text";
+import { useLargeText } from "../useLargeText";
+import { ToolsCaption } from "./ToolsCaption";
 
 interface Props {
   pieces: Piece[];
@@ -15,27 +14,29 @@ interface Props {
 
 export function RoomTools({ pieces, onAddTable, onAddArea }: Props) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const tables = pieces.filter(isTable);
   const seats = t("plan.seats", { count: sumBy(tables, (table) => table.seats) });
+
+  // A label on two lines would take its room from the plan.
+  function labelled(action: "addArea" | "addTable") {
+    const label = t(`planEditor.${action}`);
+    if (!largeText) return { label };
+    return { icon: "add", label: t(`planEditor.short.${action}`), spokenLabel: label } as const;
+  }
+
   return (
     <Column gap="sm">
       {pieces.length > 0 && (
-        <Column justify="center" style={styles.summary}>
-          <Text variant="section">{`${t("planEditor.tables", { count: tables.length })} · ${seats}`}</Text>
-          <Text variant="meta" ink="secondary">
-            {t("planEditor.hint")}
-          </Text>
-        </Column>
+        <ToolsCaption
+          title={`${t("planEditor.tables", { count: tables.length })} · ${seats}`}
+          detail={t("planEditor.hint")}
+        />
       )}
       <Row>
-        <Button fill variant="secondary" label={t("planEditor.addArea")} onPress={onAddArea} />
-        <Button fill label={t("planEditor.addTable")} onPress={onAddTable} />
+        <Button fill variant="secondary" {...labelled("addArea")} onPress={onAddArea} />
+        <Button fill {...labelled("addTable")} onPress={onAddTable} />
       </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // As high as the selection's tools, which take its place without resizing the plan mid-drag.
-  summary: { minHeight: sizes.control },
-});

@@ -6,6 +6,7 @@ import { IconButton } from "../../ui/IconButton";
 import { Column, Row } from "../../ui/Layout";
 import { Text } from "../../ui/Text";
 import { tableUnder } from "./placement";
+import { ToolsCaption } from "./ToolsCaption";
 import { usePieceWords } from "./usePieceWords";
 import type { PlanEditor } from "./usePlanEditor";
 
@@ -35,12 +36,11 @@ export function SelectionTools({ piece, editor, onEdit }: Props) {
     <Column gap="sm">
       <Row>
         <Column fill>
-          <Text role="heading" aria-level={2} variant="section" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="meta" ink={warning ? "caution" : "secondary"} numberOfLines={1}>
-            {warning ?? facts}
-          </Text>
+          <ToolsCaption
+            title={title}
+            detail={warning ?? facts}
+            ink={warning ? "caution" : "secondary"}
+          />
           <Text role="status" style={styles.heardOnly}>
             {spoken}
           </Text>

@@ -7,9 +7,9 @@ import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { Column, Row } from "../../ui/Layout";
 import { Stepper } from "../../ui/Stepper";
-import { Text } from "../../ui/Text";
 import { ChipChoice } from "../ChipChoice";
 import { RemoveButton } from "../RemoveButton";
+import { TitleRow } from "../TitleRow";
 import type { PlanEditor } from "./usePlanEditor";
 import { useTableForm } from "./useTableForm";
 
@@ -51,15 +51,16 @@ export function TableFormSheet({ table, editor, onClose }: Props) {
           size={56}
         />
         <Column fill>
-          <Text variant="row">{t("plan.seatsLabel")}</Text>
+          <TitleRow title={t("plan.seatsLabel")}>
+            <Stepper
+              label={t("plan.seatsLabel")}
+              min={1}
+              max={LIMITS.seatsPerTable}
+              value={seats.value}
+              onChange={seats.onChange}
+            />
+          </TitleRow>
         </Column>
-        <Stepper
-          label={t("plan.seatsLabel")}
-          min={1}
-          max={LIMITS.seatsPerTable}
-          value={seats.value}
-          onChange={seats.onChange}
-        />
       </Row>
       <FormField
         control={control}

@@ -11,12 +11,12 @@ export function usePieceWords(piece: Piece) {
         t("plan.table", { label }),
         t(`plan.category.${piece.category}`),
         t("plan.seats", { count: piece.seats }),
-        money.short(piece.minSpendCents),
+        piece.minSpendCents > 0 && money.short(piece.minSpendCents),
       ]
     : [
         t("planEditor.area", { label }),
         t("planEditor.size", { width: piece.width, height: piece.height }),
       ];
-  const facts = parts.join(" · ");
+  const facts = parts.filter(Boolean).join(" · ");
   return { title: isTable(piece) ? name : label, facts, spoken: `${name}, ${facts}` };
 }

@@ -15,9 +15,11 @@ interface Props {
 
 export function StatusCard({ status, name, children }: Props) {
   const { t } = useTranslation();
+  // The wash gathers away from the tag, which a pale colour would leave too faint to read.
+  const [tinted, clear] = useTheme().wash;
   return (
     <Card>
-      <Fill colors={useTheme().wash} />
+      <Fill colors={[clear, tinted]} />
       <Row>
         {status === "live" ? (
           <Tag tone="good" icon="radio" label={t("manage.live.tag")} />

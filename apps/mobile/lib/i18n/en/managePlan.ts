@@ -19,6 +19,7 @@ export const managePlan = {
     movedElsewhere: "Someone else has just moved {{label}}. It is now where they put it.",
     addTable: "Add table",
     addArea: "Add area",
+    short: { addTable: "Table", addArea: "Area" },
     newTable: "New table",
     newArea: "New area",
     edit: "Edit",

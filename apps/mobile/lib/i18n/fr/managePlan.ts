@@ -26,6 +26,7 @@ export const managePlan: typeof en.managePlan = {
     movedElsewhere: "Quelqu’un vient de déplacer {{label}}. C’est sa position qui est retenue.",
     addTable: "Nouvelle table",
     addArea: "Nouvelle zone",
+    short: { addTable: "Table", addArea: "Zone" },
     newTable: "Nouvelle table",
     newArea: "Nouvelle zone",
     edit: "Modifier",

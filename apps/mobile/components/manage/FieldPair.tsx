@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { Column, Row } from "../ui/Layout";
+import { useLargeText } from "./useLargeText";
+
+/** Two short fields side by side, or one under the other with large text. */
+export function FieldPair({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const share = useLargeText() ? ({ width: "100%" } as const) : { flex: 1 };
+  return (
+    <Row wrap gap="md" align="flex-start">
+      <Column style={share}>{first}</Column>
+      <Column style={share}>{second}</Column>
+    </Row>
+  );
+}
