@@ -102,6 +102,8 @@ test("a manager holds a table, sets minimums, and sees how many guests a cancell
   await manager.tap("Back");
   await manager.open("Events");
   await manager.openTab("Past");
+  await expect(manager.page).toHaveURL(/period=past$/);
+  await manager.page.reload();
   await manager.open("Last Week");
   await expect(manager.button("Night report")).toBeVisible();
   await expect(manager.button("Edit details")).toBeHidden();
@@ -152,7 +154,7 @@ test("two managers lose no edit silently, and leaving a form with changes asks f
   await manager.open("Branding");
   await manager.open("Time zone");
   await manager.field("Search by city").fill("lisb");
-  await manager.choose(/^Europe\/Lisbon/);
+  await manager.choose(/^Lisbon/);
   await manager.page.evaluate(() => history.back());
   await manager.tap("Discard");
   await expect(manager.heading("Open for booking")).toBeVisible();

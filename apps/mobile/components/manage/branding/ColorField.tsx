@@ -39,7 +39,13 @@ export function ColorField({ control, name }: Props) {
         hint={t(`branding.${name}.hint`)}
         leading={<View style={[styles.sample, { backgroundColor: chosen }]} />}
       />
-      <Row wrap gap="xs" role="radiogroup" aria-label={t("branding.swatches", { label })}>
+      <Row
+        wrap
+        justify="space-between"
+        style={styles.swatches}
+        role="radiogroup"
+        aria-label={t("branding.swatches", { label })}
+      >
         {SWATCHES.map(([swatch, color]) => (
           <Tappable
             key={swatch}
@@ -65,6 +71,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: white(30),
   },
+  // No gap of their own, so that all seven fit across a small phone.
+  swatches: { gap: 0, maxWidth: SWATCHES.length * sizes.control },
   swatch: {
     width: sizes.touch,
     height: sizes.touch,

@@ -8,6 +8,9 @@ import { Field } from "../../ui/Field";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
 import { Sheet } from "../../ui/Sheet";
 
+const regionOf = (zone: string) => zone.replace(/\/.*/, "");
+const placeOf = (zone: string) => zone.replace(/.*\//, "").replaceAll("_", " ");
+
 export function TimeZoneField({
   value,
   onChange,
@@ -26,7 +29,7 @@ export function TimeZoneField({
       <ListRow
         icon="globe"
         title={t("timeZone.label")}
-        detail={`${value} · ${timeIn(value)}`}
+        detail={`${placeOf(value)} · ${timeIn(value)}`}
         onPress={() => setQuery("")}
       />
       {query !== null && (
@@ -44,8 +47,8 @@ export function TimeZoneField({
               <ChoiceRow
                 key={zone}
                 role="radio"
-                title={zone}
-                detail={timeIn(zone)}
+                title={placeOf(zone)}
+                detail={`${regionOf(zone)} · ${timeIn(zone)}`}
                 checked={zone === value}
                 onPress={() => {
                   onChange(zone);

@@ -6,19 +6,22 @@ import {
 } from "@banquette/domain/setup/events/copyEvent";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useApp } from "@/hooks/useApp";
 import { useCalendarDay } from "@/hooks/useCalendarDay";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
 import { useUpcomingEvents } from "@/hooks/useProgramme";
+import { space } from "@/lib/design/tokens";
 import type { EventAtVenue } from "../../events/WithEvent";
-import { Row } from "../../ui/Layout";
-import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
+import { Column, Row } from "../../ui/Layout";
+import { ChoiceRow, RowGroup } from "../../ui/ListRow";
 import { Sheet } from "../../ui/Sheet";
 import { Stepper } from "../../ui/Stepper";
 import { SubmitButton } from "../../ui/SubmitButton";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
+import { TitleRow } from "../TitleRow";
 
 export function CopyEventSheet({ event, venue, onClose }: EventAtVenue & { onClose: () => void }) {
   const { t } = useTranslation();
@@ -63,9 +66,8 @@ export function CopyEventSheet({ event, venue, onClose }: EventAtVenue & { onClo
         )}
       </Row>
       <RowGroup>
-        <ListRow
-          title={t("eventCopies.weeks")}
-          trailing={
+        <Column style={styles.weeks}>
+          <TitleRow title={t("eventCopies.weeks")}>
             <Stepper
               label={t("eventCopies.weeks")}
               value={weeks}
@@ -73,8 +75,8 @@ export function CopyEventSheet({ event, venue, onClose }: EventAtVenue & { onClo
               max={MOST_WEEKS_COPIED}
               onChange={setWeeks}
             />
-          }
-        />
+          </TitleRow>
+        </Column>
         <ChoiceRow
           role="switch"
           title={t("eventCopies.publish")}
@@ -86,3 +88,7 @@ export function CopyEventSheet({ event, venue, onClose }: EventAtVenue & { onClo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  weeks: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

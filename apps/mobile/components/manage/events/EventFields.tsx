@@ -11,8 +11,8 @@ import { useCalendarDay } from "@/hooks/useCalendarDay";
 import { Callout } from "../../ui/Callout";
 import { DateTimeField } from "../../ui/DateTimeField";
 import { FormField } from "../../ui/FormField";
-import { Column, Row } from "../../ui/Layout";
 import { Panes } from "../../ui/Panes";
+import { FieldPair } from "../FieldPair";
 import { PictureField } from "../PictureField";
 
 interface Props {
@@ -59,10 +59,7 @@ export function EventFields({ control, venue, announced }: Props) {
         <>
           <FormField control={control} name="title" label={t("eventForm.title")} />
           {picker("date")}
-          <Row gap="md" align="flex-start">
-            <Column fill>{picker("opens")}</Column>
-            <Column fill>{picker("closes")}</Column>
-          </Row>
+          <FieldPair first={picker("opens")} second={picker("closes")} />
           <Callout tone="info" text={span} />
           <Callout tone="caution" text={moved && t("eventForm.moved")} />
         </>

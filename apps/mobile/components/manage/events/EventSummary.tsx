@@ -39,13 +39,14 @@ export function EventSummary({ event, venue, bookings, now }: Props) {
           {time.longDay(event.startsAt) + otherYear({ event, venue }, now)} · {time.hours(event)}
         </Text>
       </Column>
-      <Row>
-        <Fact label={t("programme.booked")} value={kept?.length ?? "–"} />
+      <Row wrap gap="xl">
+        <Fact snug label={t("programme.booked")} value={kept?.length ?? "–"} />
         <Fact
+          snug
           label={t("programme.expected")}
           value={kept ? sumBy(kept, ({ partySize }) => partySize) : "–"}
         />
-        <Fact label={t("programme.held")} value={event.heldTableIds.length} />
+        <Fact snug label={t("programme.held")} value={event.heldTableIds.length} />
       </Row>
     </Card>
   );

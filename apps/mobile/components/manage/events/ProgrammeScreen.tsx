@@ -1,6 +1,5 @@
 import type { Venue } from "@banquette/domain/model/venue";
-import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useNow } from "@/hooks/useNow";
 import { usePastEvents, useUpcomingEvents } from "@/hooks/useProgramme";
@@ -20,10 +19,22 @@ export function ProgrammeScreen({ venue }: { venue: Venue }) {
   const { t } = useTranslation();
   const router = useRouter();
   const now = useNow();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>("upcoming");
+  const period = useLocalSearchParams().period === "past" ? "past" : "upcoming";
   const upcoming = useUpcomingEvents(now);
   const past = usePastEvents(now);
   const load = { upcoming, past }[period];
+  const action = {
+    upcoming: (
+      <Button
+        icon="add"
+        label={t("programme.add")}
+        onPress={() => router.push("/manage/events/new")}
+      />
+    ),
+    past: past.showEarlier && (
+      <Button variant="secondary" label={t("programme.earlier")} onPress={past.showEarlier} />
+    ),
+  }[period];
 
   return (
     <Screen
@@ -36,24 +47,12 @@ export function ProgrammeScreen({ venue }: { venue: Venue }) {
             <Segmented
               options={PERIODS.map((value) => ({ value, label: t(`programme.${value}`) }))}
               value={period}
-              onChange={setPeriod}
+              onChange={(chosen) => router.setParams({ period: chosen })}
             />
           </Actions>
         </>
       }
-      footer={
-        <Actions>
-          {period === "past" && past.showEarlier ? (
-            <Button variant="secondary" label={t("programme.earlier")} onPress={past.showEarlier} />
-          ) : (
-            <Button
-              icon="add"
-              label={t("programme.add")}
-              onPress={() => router.push("/manage/events/new")}
-            />
-          )}
-        </Actions>
-      }
+      footer={action && <Actions>{action}</Actions>}
     >
       <List
         key={period}

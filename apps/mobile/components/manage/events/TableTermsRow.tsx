@@ -7,10 +7,12 @@ import { useMoney } from "@/hooks/useFormat";
 import { space } from "@/lib/design/tokens";
 import { TableShape } from "../../floorPlan/TableShape";
 import { surfaces } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
 import { Column } from "../../ui/Layout";
 import { Tag } from "../../ui/Tag";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
+import { TitleRow } from "../TitleRow";
 
 export interface TableAtEvent {
   event: VenueEvent;
@@ -28,24 +30,27 @@ export function TableTermsRow({
   const money = useMoney();
   const { held, minSpendCents } = termsOf(event, table.id);
   const cents = minSpendCents ?? table.minSpendCents;
+  const usually =
+    table.minSpendCents > 0
+      ? t("eventTables.usually", { amount: money.short(table.minSpendCents) })
+      : t("eventTables.usuallyNone");
 
   return (
     <Tappable label={null} onPress={onPress} style={[surfaces.card, styles.row]}>
       <TableShape table={table} look={booked || held ? "booked" : "free"} size={56} />
       <Column fill>
-        <Text variant="row">{t("plan.table", table)}</Text>
+        <TitleRow title={t("plan.table", table)}>
+          {booked && <Tag label={t("plan.booked")} />}
+          {held && <Tag tone="caution" label={t("eventTables.held")} />}
+        </TitleRow>
         <Text variant="meta" ink={minSpendCents === null ? "secondary" : "accent"}>
           {cents > 0
             ? t("plan.minimumOf", { amount: money.short(cents) })
             : t("eventTables.noMinimum")}
-          {minSpendCents !== null &&
-            ` · ${t("eventTables.usually", { amount: money.short(table.minSpendCents) })}`}
+          {minSpendCents !== null && ` · ${usually}`}
         </Text>
       </Column>
-      <Column gap="xs" align="flex-end">
-        {booked && <Tag label={t("plan.booked")} />}
-        {held && <Tag tone="caution" label={t("eventTables.held")} />}
-      </Column>
+      <Icon name="chevron-forward" size={18} ink="secondary" />
     </Tappable>
   );
 }

@@ -64,7 +64,11 @@ export function TableTermsSheet({ event, table, booked, alike, onClose }: Props)
         name="minSpendCents"
         kind="amount"
         label={t("eventTables.minSpend")}
-        hint={t("eventTables.minSpendHint", { amount: money.short(table.minSpendCents) })}
+        hint={
+          table.minSpendCents > 0
+            ? t("eventTables.minSpendHint", { amount: money.short(table.minSpendCents) })
+            : t("eventTables.noMinimumHint")
+        }
       />
       <RowGroup>
         <ChoiceRow

@@ -29,6 +29,12 @@ export function TeamScreen({ venue }: { venue: Venue }) {
   const opened = team?.find(({ id }) => id === openedId);
   const matches = textMatcher(query);
 
+  function startAdding() {
+    // A search would hide the new account.
+    setQuery("");
+    setAdding(true);
+  }
+
   return (
     <Screen
       wide
@@ -43,7 +49,7 @@ export function TeamScreen({ venue }: { venue: Venue }) {
       }
       footer={
         <Actions>
-          <Button icon="person-add" label={t("team.add")} onPress={() => setAdding(true)} />
+          <Button icon="person-add" label={t("team.add")} onPress={startAdding} />
         </Actions>
       }
     >

@@ -120,7 +120,7 @@ export const manage = {
     edit: "Change name or roles",
     reset: {
       action: "Reset password",
-      text: "{{name}} is signed out on every device. Whatever waits on their phone is sent after they sign in again.",
+      text: "{{name}} will be signed out on every device. Whatever waits on their phone is sent after they sign in again.",
       ownText: "You will be signed out on every device, this one included.",
     },
     deactivate: {
