@@ -125,6 +125,29 @@ test("pasted rows are imported only once every problem is fixed", async ({ devic
   await expect(phone.button("Edit Rhum, €240.00")).toBeVisible();
 });
 
+test("the editor shows what was imported or added, and keeps its tab on a reload", async ({
+  device,
+}) => {
+  const phone = await device(EditorDevice);
+  await phone.open(await newClub(), "menu");
+  await expect(phone.item("Champagne")).toBeVisible();
+
+  await phone.tap("Import");
+  await phone.field("Or paste rows from a spreadsheet").fill("Tab;Name;Price\nCentral bar;Kir;6");
+  await phone.tap("Preview");
+  await phone.tap("Import 1 item");
+  await expect(phone.item("Kir")).toBeVisible();
+  await expect(phone.page).toHaveURL(/\/menu\?tab=central$/);
+  await phone.page.reload();
+  await expect(phone.item("Kir")).toBeVisible();
+
+  await phone.field("Search items and sections").fill("Kir");
+  await phone.tap("Add item");
+  await phone.fill({ Name: "Stout", "Price (€)": "9", Section: "Beer" });
+  await phone.save();
+  await expect(phone.item("Stout")).toBeVisible();
+});
+
 test("files past the limits or not in UTF-8 name the cause, and a full menu stays usable", async ({
   crowdedClub,
 }) => {

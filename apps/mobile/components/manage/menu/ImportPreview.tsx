@@ -1,24 +1,25 @@
-import { menuTabSchema } from "@banquette/domain/model/menuItem";
+import type { ItemFields } from "@banquette/domain/setup/menu/fields";
 import { previewImport } from "@banquette/domain/setup/menu/previewImport";
 import { changeOf, saveMenuItems } from "@banquette/domain/setup/menu/saveMenuItems";
-import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { BackHeader } from "../../ui/BackHeader";
 import { Button } from "../../ui/Button";
 import { Callout } from "../../ui/Callout";
+import { Card } from "../../ui/Card";
 import { Column, Row } from "../../ui/Layout";
 import { List } from "../../ui/List";
-import { ListRow, RowGroup } from "../../ui/ListRow";
 import { NotLoaded } from "../../ui/NotLoaded";
 import { Screen } from "../../ui/Screen";
 import { SubmitButton } from "../../ui/SubmitButton";
 import { Tag } from "../../ui/Tag";
+import { TitleRow } from "../TitleRow";
 import { ImportLineRow, OUTCOME_TONES, ProblemRow } from "./ImportRows";
 import type { NamedFile } from "./ImportSource";
 import { TabChoice } from "./TabChoice";
 import { useOwnMenu } from "./useOwnMenu";
+import { useTabParam } from "./useTabParam";
 
 /** What most needs checking comes first. */
 const OUTCOMES = ["updated", "added", "unchanged"] as const;
@@ -27,15 +28,14 @@ const OVERTAKEN = ["edited_elsewhere", "item_exists", "not_found"];
 interface Props {
   file: NamedFile;
   onChange: () => void;
-  onImported: (count: number) => void;
+  onImported: (items: ItemFields[]) => void;
 }
 
 export function ImportPreview({ file, onChange, onImported }: Props) {
   const { t } = useTranslation();
   const load = useOwnMenu();
   const request = useCommand(saveMenuItems);
-  const params = useLocalSearchParams();
-  const [tab, setTab] = useState(menuTabSchema.catch("vip").parse(params.tab));
+  const [tab, setTab] = useState(useTabParam("vip"));
 
   const { lines, problems } = load.data
     ? previewImport(file, load.data, { tab, section: t("menuImport.otherSection") })
@@ -46,9 +46,8 @@ export function ImportPreview({ file, onChange, onImported }: Props) {
     lines: lines.filter((line) => line.outcome === outcome),
   })).filter((group) => group.lines.length > 0);
   const rows = blocked ? problems : groups.flatMap((group) => group.lines);
-  const changes = lines
-    .filter(({ outcome }) => outcome !== "unchanged")
-    .map(({ item, after }) => changeOf(item, after));
+  const changed = lines.filter(({ outcome }) => outcome !== "unchanged");
+  const changes = changed.map(({ item, after }) => changeOf(item, after));
   const count = changes.length;
 
   const footer = blocked ? (
@@ -61,33 +60,33 @@ export function ImportPreview({ file, onChange, onImported }: Props) {
           ? { ...request, error: t("menuImport.overtaken") }
           : request
       }
-      onPress={async () => (await request.send({ changes }))?.ok && onImported(count)}
+      onPress={async () =>
+        (await request.send({ changes }))?.ok && onImported(changed.map(({ after }) => after))
+      }
     />
   ) : (
     load.data && (
       <>
         <Callout tone="good" text={t("menuImport.upToDate")} />
-        <Button label={t("common.done")} onPress={() => onImported(0)} />
+        <Button label={t("common.done")} onPress={() => onImported([])} />
       </>
     )
   );
 
   const summary = (
     <Column gap="lg">
-      <RowGroup>
-        <ListRow
-          icon="document-text"
-          title={file.name}
-          detail={
-            file.ignoredColumns.length > 0
-              ? t("menuImport.ignored", { columns: file.ignoredColumns.join(", ") })
-              : null
-          }
-          trailing={
-            <Button compact variant="secondary" label={t("menuImport.change")} onPress={onChange} />
+      <Card>
+        <TitleRow title={file.name}>
+          <Button compact variant="secondary" label={t("menuImport.change")} onPress={onChange} />
+        </TitleRow>
+        <Callout
+          tone="info"
+          text={
+            file.ignoredColumns.length > 0 &&
+            t("menuImport.ignored", { columns: file.ignoredColumns.join(", ") })
           }
         />
-      </RowGroup>
+      </Card>
       {file.rows.some((row) => !row.tab) && (
         <TabChoice label={t("menuImport.intoTab")} value={tab} onChange={setTab} />
       )}

@@ -4,8 +4,12 @@ import type { ImportLine } from "@banquette/domain/setup/menu/previewImport";
 import { difference } from "es-toolkit/array/difference";
 import { useTranslation } from "react-i18next";
 import { useMoney } from "@/hooks/useFormat";
+import { Card } from "../../ui/Card";
+import { Column } from "../../ui/Layout";
 import { ListRow, RowGroup } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
+import { Text } from "../../ui/Text";
+import { TitleRow } from "../TitleRow";
 
 export const OUTCOME_TONES = { added: "good", updated: "info", unchanged: "neutral" } as const;
 
@@ -42,12 +46,15 @@ export function ImportLineRow({ outcome, item, after }: ImportLine) {
   const before = item && difference(wordsOf(item), wordsOf(after)).join(" · ");
 
   return (
-    <RowGroup>
-      <ListRow
-        title={after.name}
-        detail={facts.join(" · ") + (before ? `\n${t("menuImport.was", { before })}` : "")}
-        trailing={<Tag tone={OUTCOME_TONES[outcome]} label={t(`menuImport.outcome.${outcome}`)} />}
-      />
-    </RowGroup>
+    <Card>
+      <Column>
+        <TitleRow title={after.name}>
+          <Tag tone={OUTCOME_TONES[outcome]} label={t(`menuImport.outcome.${outcome}`)} />
+        </TitleRow>
+        <Text variant="meta" ink="secondary">
+          {facts.join(" · ") + (before ? `\n${t("menuImport.was", { before })}` : "")}
+        </Text>
+      </Column>
+    </Card>
   );
 }

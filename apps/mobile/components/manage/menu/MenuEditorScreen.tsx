@@ -1,5 +1,6 @@
 import { menuTabSchema } from "@banquette/domain/model/menuItem";
 import type { SectionFields } from "@banquette/domain/setup/menu/fields";
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSidePanel } from "@/hooks/useSidePanel";
@@ -20,9 +21,11 @@ import { menuLines, type MenuLine } from "./menuLines";
 import { MenuTools } from "./MenuTools";
 import { SectionFormSheet } from "./SectionFormSheet";
 import { useOwnMenu } from "./useOwnMenu";
+import { useTabParam } from "./useTabParam";
 
 export function MenuEditorScreen() {
   const { t } = useTranslation();
+  const router = useRouter();
   const load = useOwnMenu();
   const { data: menu = [] } = load;
   const hasPanel = useSidePanel();
@@ -30,22 +33,22 @@ export function MenuEditorScreen() {
   const [reordering, setReordering] = useState(false);
   // A form holds its line as it was on opening, which is what the edit is compared with.
   const [edited, setEdited] = useState<MenuLine | "new" | null>(null);
-  const [lastPlace, setPlace] = useState<SectionFields | null>(null);
+  const [lastPlace, setLastPlace] = useState<SectionFields | null>(null);
 
   const tabs = menuTabSchema.options.map((value) => {
     const count = menu.filter((item) => item.tab === value).length;
     return { value, count, label: `${t(`menuEditor.tab.${value}`)} · ${count}` };
   });
-  const place = lastPlace ?? {
-    tab: tabs.find(({ count }) => count > 0)?.value ?? "vip",
-    section: "",
-  };
-  const { tab } = place;
+  const tab = useTabParam(tabs.find(({ count }) => count > 0)?.value ?? "vip");
+  const place = lastPlace?.tab === tab ? lastPlace : { tab, section: "" };
   const sheet = {
     menu,
     onClose: () => setEdited(null),
     onSaved(savedIn: SectionFields) {
-      setPlace(savedIn);
+      router.setParams({ tab: savedIn.tab });
+      setLastPlace(savedIn);
+      // A search would hide the new item.
+      if (edited === "new") setQuery("");
       setEdited(null);
     },
   };
@@ -65,7 +68,7 @@ export function MenuEditorScreen() {
     <Segmented
       options={tabs}
       value={tab}
-      onChange={(chosen) => setPlace({ tab: chosen, section: "" })}
+      onChange={(chosen) => router.setParams({ tab: chosen })}
     />
   );
   const panel = hasPanel && load.data && (

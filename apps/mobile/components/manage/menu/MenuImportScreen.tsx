@@ -1,27 +1,33 @@
-import { useRouter } from "expo-router";
+import type { ItemFields } from "@banquette/domain/setup/menu/fields";
+import { useRouter, type Href } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { LeaveGuard } from "../../ui/LeaveGuard";
 import { ImportPreview } from "./ImportPreview";
 import { ImportSource, type NamedFile } from "./ImportSource";
+import { useTabParam } from "./useTabParam";
 
 export function MenuImportScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { toast } = useApp();
+  const tab = useTabParam("vip");
   const [pasted, setPasted] = useState("");
   const [file, setFile] = useState<NamedFile | null>(null);
-  const [finished, setFinished] = useState(false);
+  const [destination, setDestination] = useState<Href | null>(null);
 
   // Only once the guard has been lifted.
   useEffect(() => {
-    if (finished) router.dismissTo("/manage/menu");
-  }, [finished, router]);
+    if (destination) router.dismissTo(destination);
+  }, [destination, router]);
 
-  function finish(count: number) {
-    if (count > 0) toast.show("good", t("menuImport.done", { count }));
-    setFinished(true);
+  function finish(items: ItemFields[]) {
+    const [first] = items;
+    if (first) toast.show("good", t("menuImport.done", { count: items.length }));
+    // Opens a tab that shows what came in.
+    const shown = items.find((item) => item.tab === tab) ?? first;
+    setDestination({ pathname: "/manage/menu", params: { tab: shown?.tab ?? tab } });
   }
 
   return (
@@ -31,7 +37,7 @@ export function MenuImportScreen() {
       ) : (
         <ImportSource pasted={pasted} onPaste={setPasted} onRead={setFile} />
       )}
-      <LeaveGuard dirty={!finished && (pasted !== "" || !!file?.rows.length)} />
+      <LeaveGuard dirty={!destination && (pasted !== "" || !!file?.rows.length)} />
     </>
   );
 }

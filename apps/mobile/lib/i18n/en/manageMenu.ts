@@ -46,7 +46,7 @@ export const manageMenu = {
     intro:
       "You need Name and Price columns; Section, Tab and Available are optional. Items already on the menu are updated, and nothing is removed.",
     example: "For example",
-    exampleColumns: "Section|Champagne|Cocktails\nName|Brut, 75 cl|Negroni\nPrice|160|14.50",
+    exampleColumns: "Section|Wine|Beer\nName|Rosé|Lager\nPrice|45|7.50",
     chooseFile: "Choose a CSV file",
     paste: "Or paste rows from a spreadsheet",
     pasteHint: "Copy the header row with them.",

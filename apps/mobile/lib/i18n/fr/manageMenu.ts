@@ -52,7 +52,7 @@ export const manageMenu: typeof en.manageMenu = {
     intro:
       "Les colonnes Nom et Prix sont obligatoires ; Rubrique, Onglet et Disponible sont facultatives. Les articles déjà à la carte sont mis à jour, et rien n’est supprimé.",
     example: "Par exemple",
-    exampleColumns: "Rubrique|Champagnes|Cocktails\nNom|Brut, 75 cl|Negroni\nPrix|160|14,50",
+    exampleColumns: "Rubrique|Vins|Bières\nNom|Rosé|Blonde\nPrix|45|7,50",
     chooseFile: "Choisir un fichier CSV",
     paste: "Ou collez les lignes d’un tableur",
     pasteHint: "Copiez aussi la ligne d’en-tête.",
