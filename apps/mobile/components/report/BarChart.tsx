@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit/array/maxBy";
 import { StyleSheet } from "react-native";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
@@ -13,22 +14,37 @@ interface Props {
 
 /** The bars lie down, so that every figure fits a phone however long the night. */
 export function BarChart({ title, bars, format }: Props) {
-  if (bars.length === 0) return null;
-  const highest = Math.max(1, ...bars.map(({ value }) => value));
+  const values = bars.map(({ value }) => value);
+  if (values.every((value) => value === 0)) return null;
+  const highest = Math.max(1, ...values);
+  const longest = maxBy(
+    values.map((value) => format(value)),
+    ({ length }) => length,
+  );
+
   return (
     <Section label={title}>
       <Card>
         {bars.map(({ id, label, value }) => (
-          <Row key={id} accessible>
-            <Text variant="meta" ink="secondary" style={styles.label}>
+          <Row key={id} accessible role="group" aria-label={`${label}, ${format(value)}`}>
+            <Text variant="meta" ink="secondary" style={styles.figure}>
               {label}
             </Text>
             <Column fill>
               <ProgressBar share={value / highest} />
             </Column>
-            <Text variant="strongMeta" ink={value > 0 ? "text" : "secondary"} style={styles.value}>
-              {format(value)}
-            </Text>
+            <Column align="flex-end">
+              <Text
+                variant="strongMeta"
+                ink={value === 0 ? "secondary" : "text"}
+                style={styles.figure}
+              >
+                {format(value)}
+              </Text>
+              <Text aria-hidden variant="strongMeta" style={[styles.figure, styles.strut]}>
+                {longest}
+              </Text>
+            </Column>
           </Row>
         ))}
       </Card>
@@ -37,6 +53,7 @@ export function BarChart({ title, bars, format }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 40 },
-  value: { minWidth: 72, textAlign: "right" },
+  figure: { fontVariant: ["tabular-nums"] },
+  // Every row leaves room for the longest figure, so that the bars share one scale.
+  strut: { height: 1, marginTop: -1, opacity: 0, overflow: "hidden" },
 });

@@ -2,8 +2,10 @@ import type { Booking } from "@banquette/domain/model/booking";
 import type { NightReport } from "@banquette/domain/report/nightReport";
 import { amountDue } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useVenue } from "@/hooks/useVenue";
+import { space } from "@/lib/design/tokens";
 import { describeLine } from "../orders/orderWords";
 import { AmountRow } from "../ui/AmountRow";
 import { Column } from "../ui/Layout";
@@ -65,7 +67,9 @@ export function SpendByTable({ report }: Props) {
             cents={booking.spendCents}
           />
           {booking.minSpendCents > 0 && (
-            <ProgressBar share={booking.spendCents / booking.minSpendCents} />
+            <Column style={styles.progress}>
+              <ProgressBar share={booking.spendCents / booking.minSpendCents} />
+            </Column>
           )}
         </Column>
       )}
@@ -90,3 +94,8 @@ export function Corrections({ report }: Props) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Nearer to its own table than to the next one.
+  progress: { marginBottom: space.sm },
+});

@@ -4,12 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CashUpSheet } from "../cashUp/CashUpSheet";
 import { TallyRows } from "../cashUp/TallyRows";
+import { TitleRow } from "../manage/TitleRow";
 import { AmountRow } from "../ui/AmountRow";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
-import { Text } from "../ui/Text";
 
 const METHODS = paymentMethodSchema.options;
 
@@ -29,15 +28,12 @@ export function DrawerCard({
 
   return (
     <Card role="article">
-      <Row>
-        <Column fill>
-          <Text variant="row">{nickname}</Text>
-        </Column>
+      <TitleRow title={nickname}>
         <Tag
           tone={onShift ? "caution" : "good"}
           label={t(onShift ? "report.onShift" : "cashUp.ended")}
         />
-      </Row>
+      </TitleRow>
       {cashUps.flatMap((cashUp) =>
         METHODS.map((method) => (
           <TallyRows key={cashUp.id + method} method={method} tally={cashUp[method]} />
@@ -47,7 +43,12 @@ export function DrawerCard({
         <AmountRow key={method} label={t(`cashUp.${method}.uncounted`)} cents={uncounted[method]} />
       ))}
       {(onShift || open.length > 0) && (
-        <Button variant="secondary" label={action} onPress={() => setCounting(true)} />
+        <Button
+          variant="secondary"
+          label={t("report.count")}
+          spokenLabel={action}
+          onPress={() => setCounting(true)}
+        />
       )}
       {counting && (
         <CashUpSheet

@@ -2,6 +2,7 @@ import type { NightReport } from "@banquette/domain/report/nightReport";
 import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useVenue } from "@/hooks/useVenue";
+import { otherYear } from "../manage/events/otherYear";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -11,11 +12,15 @@ const LONGEST_FIGURE = 8;
 
 export function Headline({
   report: { event, totals, entered, booked, noShows },
+  now,
 }: {
   report: NightReport;
+  now: number;
 }) {
   const { t } = useTranslation();
-  const time = useVenueTime(useVenue().data);
+  const { data: venue } = useVenue();
+  const time = useVenueTime(venue);
+  const day = time.longDay(event.startsAt) + (venue ? otherYear({ event, venue }, now) : "");
   const net = useMoney().short(totals.netCents);
   return (
     <Column gap="md">
@@ -26,7 +31,7 @@ export function Headline({
         <Text variant={net.length > LONGEST_FIGURE ? "page" : "figure"} allowFontScaling={false}>
           {net}
         </Text>
-        <Text ink="secondary">{`${event.title} · ${time.longDay(event.startsAt)}`}</Text>
+        <Text ink="secondary">{`${event.title} · ${day}`}</Text>
       </Column>
       <Row gap="md" align="stretch">
         <Tile label={t("report.entered")} value={`${entered} / ${booked}`} />

@@ -60,7 +60,7 @@ export function Report({ eventId }: { eventId: string }) {
       <Callout tone="caution" text={report.provisional && t("report.provisional")} />
       <Row wrap gap="gutter" align="flex-start">
         <Column gap="gutter" style={styles.column}>
-          <Headline report={report} />
+          <Headline report={report} now={now} />
           <BarChart title={t("report.arrivalsByHour")} bars={hourly("arrivals")} format={String} />
           <BarChart
             title={t("report.salesByHour")}

@@ -66,6 +66,7 @@ export const report = {
     openConflict: "Open",
     cashUps: "Cash-ups",
     onShift: "On shift",
+    count: "Cash up",
     countFor: "Cash up for {{nickname}}",
     none: "None",
     showAll: "Show all {{total}}",

@@ -69,6 +69,7 @@ export const report: typeof en.report = {
     openConflict: "À traiter",
     cashUps: "Caisses",
     onShift: "En service",
+    count: "Clôturer",
     countFor: "Clôturer pour {{nickname}}",
     none: "Néant",
     showAll: "Tout afficher ({{total}})",
