@@ -57,6 +57,7 @@ export function Report({ eventId }: { eventId: string }) {
 
   return (
     <ScrollBody>
+      <Callout tone="caution" text={load.status === "offline" && t("report.offline")} />
       <Callout tone="caution" text={report.provisional && t("report.provisional")} />
       <Row wrap gap="gutter" align="flex-start">
         <Column gap="gutter" style={styles.column}>

@@ -14,23 +14,37 @@ import { workspaceAround } from "./placement";
 import { useCarrier } from "./useCarrier";
 import type { PlanEditor } from "./usePlanEditor";
 
+const STATE_ICONS = {
+  saving: "cloud-upload",
+  saved: "cloud-done",
+  offline: "cloud-offline",
+} as const;
+
 const linesAcross = ({ left, top, width, height }: Box, xs: number[], ys: number[]) =>
   [...xs.map((x) => `M${x} ${top}v${height}`), ...ys.map((y) => `M${left} ${y}h${width}`)].join("");
 
 export function PlanCanvas({ editor }: { editor: PlanEditor }) {
   const { t } = useTranslation();
-  const { pieces, selected, select, saving } = editor;
+  const { pieces, selected, select, saving, load } = editor;
   const room = workspaceAround(pieces);
   const { left, top, width, height } = room;
   const { carrier, carried } = useCarrier(editor, room);
   const { press, noteDrag } = usePressOrDrag(select);
   const grid = linesAcross(room, range(left + 1, left + width), range(top + 1, top + height));
 
+  const restingState = load.status === "offline" ? "offline" : "saved";
+  const state = saving ? "saving" : restingState;
   const status = (
     <Row>
-      <Icon name={saving ? "cloud-upload" : "cloud-done"} ink="secondary" />
-      <Text variant="meta" ink="secondary">
-        {t(saving ? "planEditor.saving" : "planEditor.saved")}
+      <Icon name={STATE_ICONS[state]} ink="secondary" />
+      <Text
+        variant="meta"
+        ink="secondary"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={{ flexShrink: 1 }}
+      >
+        {t(`planEditor.${state}`)}
       </Text>
     </Row>
   );

@@ -6,6 +6,7 @@ export const managePlan = {
     hint: "Drag to move, tap to edit.",
     saving: "Saving…",
     saved: "All changes saved",
+    offline: "Changes need a connection",
     none: {
       title: "An empty room",
       text: "Add a table and duplicate it, then mark the bar and the dance floor.",

@@ -25,6 +25,7 @@ export const report = {
   report: {
     title: "Night report",
     provisional: "Provisional: a shift is still open, and its phone may hold more.",
+    offline: "These figures stop at the last connection.",
     net: "Net revenue",
     entered: "Entered / booked",
     noShows: "No-shows",

@@ -8,6 +8,7 @@ export const managePlan: typeof en.managePlan = {
     hint: "Glissez ou touchez une table.",
     saving: "Enregistrement…",
     saved: "Tout est enregistré",
+    offline: "Modifiable en ligne seulement",
     none: {
       title: "La salle est vide",
       text: "Ajoutez une table et dupliquez-la, puis placez le bar et la piste.",

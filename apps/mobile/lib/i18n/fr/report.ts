@@ -28,6 +28,7 @@ export const report: typeof en.report = {
     title: "Bilan de soirée",
     provisional:
       "Provisoire : un service est encore ouvert, et son téléphone n’a peut-être pas tout envoyé.",
+    offline: "Ces chiffres s’arrêtent à la dernière connexion.",
     net: "Recette nette",
     entered: "Entrés / attendus",
     noShows: "No-shows",
