@@ -143,7 +143,10 @@ test("the editor shows what was imported or added, and keeps its tab on a reload
 
   await phone.field("Search items and sections").fill("Kir");
   await phone.tap("Add item");
-  await phone.fill({ Name: "Stout", "Price (€)": "9", Section: "Beer" });
+  await phone.tap("Save");
+  await expect(phone.field("Name")).toBeFocused();
+  await phone.fill({ Name: "Stout", "Price (€)": "9" });
+  await phone.choose("Beer");
   await phone.save();
   await expect(phone.item("Stout")).toBeVisible();
 });

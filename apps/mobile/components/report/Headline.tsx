@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useVenue } from "@/hooks/useVenue";
 import { otherYear } from "../manage/events/otherYear";
+import { Pair } from "../manage/Pair";
 import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** Past this many characters, the largest type would not fit a small phone. */
@@ -33,17 +34,17 @@ export function Headline({
         </Text>
         <Text ink="secondary">{`${event.title} · ${day}`}</Text>
       </Column>
-      <Row gap="md" align="stretch">
-        <Tile label={t("report.entered")} value={`${entered} / ${booked}`} />
-        <Tile label={t("report.noShows")} value={String(noShows)} />
-      </Row>
+      <Pair
+        first={<Tile label={t("report.entered")} value={`${entered} / ${booked}`} />}
+        second={<Tile label={t("report.noShows")} value={String(noShows)} />}
+      />
     </Column>
   );
 }
 
 function Tile({ label, value }: { label: string; value: string }) {
   return (
-    <Card accessible role="group" aria-label={`${label}, ${value}`} style={{ flex: 1 }}>
+    <Card accessible role="group" aria-label={`${label}, ${value}`} style={{ flexGrow: 1 }}>
       <Text variant="money">{value}</Text>
       <Text variant="label" ink="secondary">
         {label}

@@ -12,7 +12,7 @@ import { Callout } from "../../ui/Callout";
 import { DateTimeField } from "../../ui/DateTimeField";
 import { FormField } from "../../ui/FormField";
 import { Panes } from "../../ui/Panes";
-import { FieldPair } from "../FieldPair";
+import { Pair } from "../Pair";
 import { PictureField } from "../PictureField";
 
 interface Props {
@@ -59,7 +59,7 @@ export function EventFields({ control, venue, announced }: Props) {
         <>
           <FormField control={control} name="title" label={t("eventForm.title")} />
           {picker("date")}
-          <FieldPair first={picker("opens")} second={picker("closes")} />
+          <Pair first={picker("opens")} second={picker("closes")} />
           <Callout tone="info" text={span} />
           <Callout tone="caution" text={moved && t("eventForm.moved")} />
         </>

@@ -9,11 +9,13 @@ import { Column } from "../../ui/Layout";
 import { Picture } from "../../ui/Picture";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
+import { useLargeText } from "../useLargeText";
 import { EventStatusTag } from "./EventStatusTag";
 import { otherYear } from "./otherYear";
 
 export function ProgrammeRow({ event, venue, now }: EventAtVenue & { now: number }) {
   const router = useRouter();
+  const largeText = useLargeText();
   const time = useVenueTime(venue);
   return (
     <Tappable
@@ -21,12 +23,14 @@ export function ProgrammeRow({ event, venue, now }: EventAtVenue & { now: number
       style={[surfaces.card, styles.row]}
       onPress={() => router.push(`/manage/events/${event.id}`)}
     >
-      <Picture
-        source={event.coverUrl}
-        venueName={venue.name}
-        initialsSize={24}
-        style={styles.cover}
-      />
+      {!largeText && (
+        <Picture
+          source={event.coverUrl}
+          venueName={venue.name}
+          initialsSize={24}
+          style={styles.cover}
+        />
+      )}
       <Column fill gap="xs">
         <Text variant="row" numberOfLines={2}>
           {event.title}

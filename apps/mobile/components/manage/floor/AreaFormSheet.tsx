@@ -9,7 +9,7 @@ import { useZodForm } from "@/hooks/useZodForm";
 import { ActionSheet } from "../../ui/ActionSheet";
 import { FormField } from "../../ui/FormField";
 import { ChipChoice } from "../ChipChoice";
-import { FieldPair } from "../FieldPair";
+import { Pair } from "../Pair";
 import { RemoveButton } from "../RemoveButton";
 import { freeSpot } from "./placement";
 import type { PlanEditor } from "./usePlanEditor";
@@ -71,7 +71,7 @@ export function AreaFormSheet({ area, editor, onClose }: Props) {
         onChange={chooseKind}
       />
       <FormField control={control} name="label" label={t("planEditor.label")} />
-      <FieldPair
+      <Pair
         first={
           <FormField control={control} name="width" kind="amount" label={t("planEditor.width")} />
         }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { Button } from "../../ui/Button";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
-import { Row } from "../../ui/Layout";
+import { Column } from "../../ui/Layout";
 import { StatusCard } from "./StatusCard";
 
 export function LiveCard({ venue: { name } }: { venue: Venue }) {
@@ -15,7 +15,7 @@ export function LiveCard({ venue: { name } }: { venue: Venue }) {
 
   return (
     <StatusCard status="live" name={name}>
-      <Row>
+      <Column align="flex-start">
         <Button
           compact
           variant="secondary"
@@ -23,7 +23,7 @@ export function LiveCard({ venue: { name } }: { venue: Venue }) {
           label={t("manage.hide.action")}
           onPress={() => setAsking(true)}
         />
-      </Row>
+      </Column>
       {asking && (
         <ConfirmSheet
           title={t("manage.hide.title", { name })}

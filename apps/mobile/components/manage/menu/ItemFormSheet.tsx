@@ -3,7 +3,7 @@ import type { MenuItem } from "@banquette/domain/model/menuItem";
 import { itemForm, sectionSpeller, type SectionFields } from "@banquette/domain/setup/menu/fields";
 import { removeMenuItems } from "@banquette/domain/setup/menu/removeMenuItems";
 import { changeOf, saveMenuItems } from "@banquette/domain/setup/menu/saveMenuItems";
-import { useController, useFormState } from "react-hook-form";
+import { useController, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useCommand } from "@/hooks/useCommand";
@@ -32,7 +32,7 @@ export function ItemFormSheet({ item, place, menu, onSaved, onClose }: Props) {
   const money = useMoney();
   const saving = useCommand(saveMenuItems);
   const removal = useCommand(removeMenuItems);
-  const { control, handleSubmit } = useZodForm(itemForm, {
+  const { control, handleSubmit, setValue } = useZodForm(itemForm, {
     tab: place.tab,
     section: place.section,
     name: item?.name ?? "",
@@ -41,8 +41,9 @@ export function ItemFormSheet({ item, place, menu, onSaved, onClose }: Props) {
   });
   const { isDirty } = useFormState({ control });
   const { field: tab } = useController({ control, name: "tab" });
-  const { field: section } = useController({ control, name: "section" });
   const { field: available } = useController({ control, name: "available" });
+  // Watched, since registering it here would give its error the focus before the name's.
+  const section = useWatch({ control, name: "section" });
   const sections = menuSections(menu, tab.value).map((known) => known.section);
 
   const save = handleSubmit(async (typed) => {
@@ -82,8 +83,8 @@ export function ItemFormSheet({ item, place, menu, onSaved, onClose }: Props) {
           renderItem={({ item: name }) => (
             <Chip
               label={name}
-              chosen={name === section.value}
-              onPress={() => section.onChange(name)}
+              chosen={name === section}
+              onPress={() => setValue("section", name, { shouldDirty: true, shouldValidate: true })}
             />
           )}
           keyboardShouldPersistTaps="handled"

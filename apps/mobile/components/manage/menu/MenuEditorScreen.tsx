@@ -15,6 +15,7 @@ import { Screen } from "../../ui/Screen";
 import { ScrollBody } from "../../ui/ScrollBody";
 import { Segmented } from "../../ui/Segmented";
 import { WithSidePanel } from "../../ui/WithSidePanel";
+import { useLargeText } from "../useLargeText";
 import { ItemFormSheet } from "./ItemFormSheet";
 import { MenuLineRow } from "./MenuLineRow";
 import { menuLines, type MenuLine } from "./menuLines";
@@ -29,6 +30,7 @@ export function MenuEditorScreen() {
   const load = useOwnMenu();
   const { data: menu = [] } = load;
   const hasPanel = useSidePanel();
+  const largeText = useLargeText();
   const [query, setQuery] = useState("");
   const [reordering, setReordering] = useState(false);
   // A form holds its line as it was on opening, which is what the edit is compared with.
@@ -37,7 +39,8 @@ export function MenuEditorScreen() {
 
   const tabs = menuTabSchema.options.map((value) => {
     const count = menu.filter((item) => item.tab === value).length;
-    return { value, count, label: `${t(`menuEditor.tab.${value}`)} · ${count}` };
+    const name = t(`menuEditor.tab.${value}`);
+    return { value, count, label: largeText ? name : `${name} · ${count}` };
   });
   const tab = useTabParam(tabs.find(({ count }) => count > 0)?.value ?? "vip");
   const place = lastPlace?.tab === tab ? lastPlace : { tab, section: "" };

@@ -29,31 +29,27 @@ export function HandoverSheet({
     <Sheet
       title={t("team.handover.title", { name: displayName })}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            icon={copied ? "checkmark" : "copy"}
-            label={t(copied ? "team.handover.copied" : "team.handover.copy")}
-            onPress={copy}
-          />
-          <Button label={t("common.done")} onPress={onClose} />
-        </>
-      }
+      footer={<Button label={t("common.done")} onPress={onClose} />}
     >
-      <Text ink="copy">{t("team.handover.text")}</Text>
       <Card>
         <Section label={t("staffSignIn.identifier")}>
-          <Text selectable variant="section">
+          <Text selectable variant="section" maxFontSizeMultiplier={1.4}>
             {login}
           </Text>
         </Section>
         <Section label={t("signIn.password.passwordLabel")}>
-          <Text selectable variant="section">
+          <Text selectable variant="section" maxFontSizeMultiplier={1.4}>
             {password}
           </Text>
         </Section>
       </Card>
+      <Text ink="copy">{t("team.handover.text")}</Text>
+      <Button
+        variant="secondary"
+        icon={copied ? "checkmark" : "copy"}
+        label={t(copied ? "team.handover.copied" : "team.handover.copy")}
+        onPress={copy}
+      />
     </Sheet>
   );
 }
