@@ -13,6 +13,13 @@ export const useLanguage = () => languageSchema.parse(useTranslation().i18n.lang
 
 export const useMoney = () => moneyFormat(use(DeviceLocaleContext).languageTag);
 
+export function useMinimumWords() {
+  const { t } = useTranslation();
+  const money = useMoney();
+  return (cents: number) =>
+    cents > 0 ? t("plan.minimumOf", { amount: money.short(cents) }) : t("eventTables.noMinimum");
+}
+
 /** Dates in the app's language, and in the venue's time zone. */
 export function useVenueTime(venue: { timezone: string } | null | undefined) {
   const device = use(DeviceLocaleContext);

@@ -5,7 +5,7 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useColumn, useEndClearance } from "@/hooks/useColumn";
-import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useVenueTime } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useSeating } from "@/hooks/useSeating";
 import { useTableBooking } from "@/hooks/useTableBooking";
@@ -24,6 +24,7 @@ import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { TableRow } from "./TableRow";
 import { TableSheet } from "./TableSheet";
+import { useTableWords } from "./useTableWords";
 
 /** A link to the tables of a night that is off or over shows the event, which says so. */
 export function FloorPlanScreen(props: EventAtVenue) {
@@ -33,7 +34,7 @@ export function FloorPlanScreen(props: EventAtVenue) {
 
 function TablePicker({ event, venue }: EventAtVenue) {
   const { t } = useTranslation();
-  const money = useMoney();
+  const { factsOf, spoken } = useTableWords(event);
   const time = useVenueTime(venue);
   const planFrame = [useColumn(), { paddingBottom: useEndClearance() }];
   const focused = useIsFocused();
@@ -49,16 +50,7 @@ function TablePicker({ event, venue }: EventAtVenue) {
     const state = stateOf(table);
     return state === "yours" || table === chosen ? "chosen" : state;
   };
-  const minimumOf = (cents: number) =>
-    cents > 0 ? t("plan.minimumOf", { amount: money.short(cents) }) : t("eventTables.noMinimum");
-  const factsOf = (table: Table) =>
-    [
-      t(`plan.category.${table.category}`),
-      t("plan.seats", { count: table.seats }),
-      minimumOf(minSpendFor(event, table)),
-    ].join(" · ");
-  const describe = (table: Table) =>
-    `${t("plan.table", table)}, ${factsOf(table)}, ${t(`plan.${stateOf(table)}`)}`;
+  const describe = (table: Table) => spoken(table, stateOf(table));
 
   const subject = ownBooking
     ? t("events.yourTable", { label: ownBooking.tableLabel })

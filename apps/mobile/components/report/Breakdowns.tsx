@@ -3,7 +3,7 @@ import type { NightReport } from "@banquette/domain/report/nightReport";
 import { amountDue } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useMoney, useVenueTime } from "@/hooks/useFormat";
+import { useMinimumWords, useVenueTime } from "@/hooks/useFormat";
 import { useVenue } from "@/hooks/useVenue";
 import { space } from "@/lib/design/tokens";
 import { describeLine } from "../orders/orderWords";
@@ -50,7 +50,7 @@ export function OpenBills({ report }: Props) {
 
 export function SpendByTable({ report }: Props) {
   const { t } = useTranslation();
-  const money = useMoney();
+  const minimumOf = useMinimumWords();
   return (
     <ReportSection
       label={t("report.tables")}
@@ -59,11 +59,7 @@ export function SpendByTable({ report }: Props) {
         <Column gap="xs">
           <AmountRow
             label={nameOf(booking)}
-            detail={
-              booking.minSpendCents > 0
-                ? t("plan.minimumOf", { amount: money.short(booking.minSpendCents) })
-                : t("eventTables.noMinimum")
-            }
+            detail={minimumOf(booking.minSpendCents)}
             cents={booking.spendCents}
           />
           {booking.minSpendCents > 0 && (

@@ -3,7 +3,7 @@ import type { Table } from "@banquette/domain/model/floor";
 import { termsOf } from "@banquette/domain/setup/events/editEventTables";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useMoney } from "@/hooks/useFormat";
+import { useMinimumWords, useMoney } from "@/hooks/useFormat";
 import { space } from "@/lib/design/tokens";
 import { TableShape } from "../../floorPlan/TableShape";
 import { surfaces } from "../../ui/Card";
@@ -28,6 +28,7 @@ export function TableTermsRow({
 }: TableAtEvent & { onPress: () => void }) {
   const { t } = useTranslation();
   const money = useMoney();
+  const minimumOf = useMinimumWords();
   const { held, minSpendCents } = termsOf(event, table.id);
   const cents = minSpendCents ?? table.minSpendCents;
   const usually =
@@ -44,9 +45,7 @@ export function TableTermsRow({
           {held && <Tag tone="caution" label={t("eventTables.held")} />}
         </TitleRow>
         <Text variant="meta" ink={minSpendCents === null ? "secondary" : "accent"}>
-          {cents > 0
-            ? t("plan.minimumOf", { amount: money.short(cents) })
-            : t("eventTables.noMinimum")}
+          {minimumOf(cents)}
           {minSpendCents !== null && ` · ${usually}`}
         </Text>
       </Column>
