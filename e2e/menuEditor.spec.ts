@@ -115,8 +115,9 @@ test("pasted rows are imported only once every problem is fixed", async ({ devic
   await phone.inspect("menu-import-problems");
 
   await phone.tap("Back");
+  await expect(phone.button("Preview")).toBeVisible();
+  await phone.tap("Back");
   await phone.tap("Keep editing");
-  await phone.tap("Change");
   await expect(phone.field("Or paste rows from a spreadsheet")).toHaveValue(rows("sur demande"));
   await phone.field("Or paste rows from a spreadsheet").fill(rows("240"));
   await phone.tap("Preview");

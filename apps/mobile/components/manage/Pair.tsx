@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Column, Row } from "../ui/Layout";
-import { useLargeText } from "./useLargeText";
+import { useLargeText } from "../ui/useLargeText";
 
 /** Two short fields or tiles side by side, or one under the other with large text. */
 export function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {

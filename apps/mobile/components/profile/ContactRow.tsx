@@ -4,10 +4,8 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useContactForm } from "@/hooks/useContactForm";
-import { FormSheet } from "../ui/FormSheet";
+import { ActionSheet } from "../ui/ActionSheet";
 import { ListRow } from "../ui/ListRow";
-import { SubmitButton } from "../ui/SubmitButton";
-import { Text } from "../ui/Text";
 import { ContactFields } from "./ContactFields";
 
 export function ContactRow({ profile }: { profile: Profile }) {
@@ -36,14 +34,15 @@ function ContactSheet({ profile, onClose }: { profile: Profile; onClose: () => v
   const { isDirty } = useFormState({ control });
 
   return (
-    <FormSheet
+    <ActionSheet
       title={t("myAccount.contact.title")}
+      text={t("myAccount.contact.text")}
       dirty={isDirty}
+      request={request}
+      onConfirm={save}
       onClose={onClose}
-      footer={<SubmitButton label={t("common.save")} request={request} onPress={save} />}
     >
-      <Text ink="copy">{t("myAccount.contact.text")}</Text>
       <ContactFields control={control} nameField="displayName" phoneField="phone" />
-    </FormSheet>
+    </ActionSheet>
   );
 }

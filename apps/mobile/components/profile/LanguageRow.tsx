@@ -17,10 +17,11 @@ export function LanguageRow() {
   const nameOf = (language: Language | null) =>
     language ? OWN_NAMES[language] : t("language.device");
 
-  function choose(language: Language | null) {
+  async function choose(language: Language | null) {
     setChoosing(false);
+    const saved = await settings.update({ language });
     // This render's `t` still speaks the previous language.
-    settings.update({ language }).catch(() => toast.show("bad", i18n.t("language.notSaved")));
+    if (!saved) toast.show("bad", i18n.t("language.notSaved"));
   }
 
   return (

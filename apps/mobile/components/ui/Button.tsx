@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.touch, paddingHorizontal: space.lg },
   fill: { flex: 1, paddingHorizontal: space.md },
   secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.outline },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -39,5 +39,5 @@ export function Callout({
 
 const styles = StyleSheet.create({
   callout: { padding: space.md, borderRadius: radii.field },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -9,7 +9,7 @@ export function FormSheet({
   onClose,
   children,
   ...props
-}: ComponentProps<typeof Sheet> & { dirty: boolean }) {
+}: ComponentProps<typeof Sheet> & { dirty: boolean; onClose: () => void }) {
   const [asking, setAsking] = useState(false);
   return (
     <Sheet onClose={dirty ? () => setAsking(true) : onClose} {...props}>

@@ -45,6 +45,7 @@ export function List<Item extends { id: string }>({
     <View style={[styles.list, column]}>
       <FlashList
         ref={list}
+        tabIndex={0}
         onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
           if (layoutMeasurement.height > 0) scrolled.current = contentOffset.y;
         }}

@@ -43,7 +43,7 @@ function SheetModal(props: SheetProps) {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={top.title}
-      onRequestClose={top.onClose}
+      onRequestClose={() => top.onClose?.()}
     >
       <SafeAreaProvider>
         <AppFrame>

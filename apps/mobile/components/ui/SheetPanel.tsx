@@ -1,5 +1,4 @@
-import { useState } from "react";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,7 +10,8 @@ import { Text } from "./Text";
 
 export interface SheetProps {
   title: string;
-  onClose: () => void;
+  /** Left out for a question that must be answered. */
+  onClose?: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
@@ -52,7 +52,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
               {title}
             </Text>
           </Column>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          {onClose && <IconButton icon="close" label={t("common.close")} onPress={onClose} />}
         </Row>
         <ScrollView
           tabIndex={0}

@@ -9,7 +9,7 @@ import { Column } from "../../ui/Layout";
 import { Picture } from "../../ui/Picture";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
-import { useLargeText } from "../useLargeText";
+import { useLargeText } from "../../ui/useLargeText";
 import { EventStatusTag } from "./EventStatusTag";
 import { otherYear } from "./otherYear";
 

@@ -1,5 +1,5 @@
 import type { Table } from "@banquette/domain/model/floor";
-import { typedAmount } from "@banquette/domain/money";
+import { typedOptionalAmount } from "@banquette/domain/service/typedPayment";
 import {
   editEventTables,
   sameChangeFor,
@@ -18,13 +18,7 @@ import { FormField } from "../../ui/FormField";
 import { ChoiceRow, RowGroup } from "../../ui/ListRow";
 import type { TableAtEvent } from "./TableTermsRow";
 
-const schema = z.object({
-  held: z.boolean(),
-  minSpendCents: z
-    .string()
-    .transform((typed) => typed.trim() || null)
-    .pipe(typedAmount.nullable()),
-});
+const schema = z.object({ held: z.boolean(), minSpendCents: typedOptionalAmount });
 
 interface Props extends TableAtEvent {
   /** Every table of this one's category, itself included. */

@@ -3,7 +3,7 @@ import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../ui/Button";
 import { Column, Row } from "../../ui/Layout";
-import { useLargeText } from "../useLargeText";
+import { useLargeText } from "../../ui/useLargeText";
 import { ToolsCaption } from "./ToolsCaption";
 
 interface Props {

@@ -9,6 +9,7 @@ import { Column } from "../../ui/Layout";
 import { Tag } from "../../ui/Tag";
 import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
+import { useLargeText } from "../../ui/useLargeText";
 import { TitleRow } from "../TitleRow";
 
 const ICONS = {
@@ -24,11 +25,12 @@ const TONES = { done: "good", needed: "caution", optional: "neutral" } as const;
 export function StepRow({ step, guided }: { step: SetupStep; guided: boolean }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const largeText = useLargeText();
   const { id, state, summary } = step;
   const isDone = state === "done";
   return (
     <Tappable label={null} onPress={() => router.push(`/manage/${id}`)} style={styles.row}>
-      <IconTile icon={ICONS[id]} />
+      {!largeText && <IconTile icon={ICONS[id]} />}
       <Column fill>
         <TitleRow title={t(`manage.${id}.title`)}>
           {guided && <Tag tone={TONES[state]} label={t(`manage.state.${state}`)} />}

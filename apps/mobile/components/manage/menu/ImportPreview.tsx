@@ -107,7 +107,9 @@ export function ImportPreview({ file, onChange, onImported }: Props) {
   return (
     <Screen
       title={t("menuImport.preview")}
-      header={<BackHeader title={t("menuImport.preview")} parent="/manage/menu" />}
+      header={
+        <BackHeader title={t("menuImport.preview")} parent="/manage/menu" onBack={onChange} />
+      }
       footer={footer}
     >
       <List

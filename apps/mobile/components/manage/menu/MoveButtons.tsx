@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useQuickCommand } from "@/hooks/useQuickCommand";
 import { IconButton } from "../../ui/IconButton";
 import { Column, Row } from "../../ui/Layout";
-import { useLargeText } from "../useLargeText";
+import { useLargeText } from "../../ui/useLargeText";
 import type { MenuLine } from "./menuLines";
 
 export function MoveButtons({ line, name }: { line: MenuLine; name: string }) {
