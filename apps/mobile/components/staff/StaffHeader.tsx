@@ -5,9 +5,16 @@ import { SyncButton } from "../sync/SyncButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { ShiftWarning } from "./ShiftWarning";
+import { COMPACT_TEXT_SCALE } from "./useScreenRoom";
+
+interface Props {
+  action?: ReactNode;
+  /** Takes the place of the person and the night. */
+  children?: ReactNode;
+}
 
 /** Who is working, as what, on which night, and whether their work has reached the server. */
-export function StaffHeader({ action }: { action?: ReactNode }) {
+export function StaffHeader({ action, children }: Props) {
   const { t } = useTranslation();
   const { role, nickname } = useWorkingNight().shift;
   const title = useNight((night) => night.event?.title);
@@ -15,14 +22,24 @@ export function StaffHeader({ action }: { action?: ReactNode }) {
     <Column gap="sm">
       <Row>
         <Column fill>
-          <Text
-            role="heading"
-            variant="section"
-            numberOfLines={1}
-          >{`${t(`staff.role.${role}`)} · ${nickname}`}</Text>
-          <Text variant="meta" ink="copy" numberOfLines={1}>
-            {title}
-          </Text>
+          {children || (
+            <>
+              <Text
+                role="heading"
+                variant="section"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+              >{`${t(`staff.role.${role}`)} · ${nickname}`}</Text>
+              <Text
+                variant="meta"
+                ink="copy"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+              >
+                {title}
+              </Text>
+            </>
+          )}
         </Column>
         {action}
         <SyncButton />

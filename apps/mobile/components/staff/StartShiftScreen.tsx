@@ -1,6 +1,8 @@
 import { isRunning } from "@banquette/domain/events/schedule";
 import { mayActAs, staffRoleSchema, type StaffRole } from "@banquette/domain/model/profile";
 import { shiftChoices, startShift } from "@banquette/domain/shift/startShift";
+import { chunk } from "es-toolkit/array/chunk";
+import { compact } from "es-toolkit/array/compact";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCurrentEvents } from "@/hooks/useEvents";
@@ -14,7 +16,7 @@ import { useVenue } from "@/hooks/useVenue";
 import { useZodForm } from "@/hooks/useZodForm";
 import { EmptyState } from "../ui/EmptyState";
 import { FormField } from "../ui/FormField";
-import { Row } from "../ui/Layout";
+import { Column, Row } from "../ui/Layout";
 import { ChoiceRow, ListRow, RowGroup } from "../ui/ListRow";
 import { NotLoaded } from "../ui/NotLoaded";
 import { OptionTile } from "../ui/OptionTile";
@@ -26,6 +28,7 @@ import { SubmitButton } from "../ui/SubmitButton";
 import { Tag } from "../ui/Tag";
 import { AccountRows } from "./AccountRows";
 import { ROLE_ICONS } from "./roleIcons";
+import { useScreenRoom } from "./useScreenRoom";
 import { WorkplaceHeader } from "./WorkplaceHeader";
 
 export function StartShiftScreen() {
@@ -45,6 +48,7 @@ export function StartShiftScreen() {
   });
   const [picked, setPicked] = useState<{ eventId?: string; role?: StaffRole }>({});
   const [choosingEvent, setChoosingEvent] = useState(false);
+  const { hasLargeText } = useScreenRoom();
 
   const { open, suggested } = shiftChoices(events, now);
   const event = open.find(({ id }) => id === picked.eventId) ?? suggested;
@@ -59,11 +63,16 @@ export function StartShiftScreen() {
   const submit = handleSubmit(
     ({ nickname }) => event && role && start({ eventId: event.id, role, nickname }),
   );
-  const describe = (listed: (typeof open)[number]) => ({
-    title: listed.title,
-    detail: `${time.day(listed.startsAt)} · ${time.hours(listed)}`,
-    trailing: isRunning(listed, now) && <Tag tone="good" label={t("events.onNow")} />,
-  });
+  const describe = (listed: (typeof open)[number]) => {
+    const onNow = isRunning(listed, now) && t("events.onNow");
+    return {
+      title: listed.title,
+      detail: compact([hasLargeText && onNow, time.day(listed.startsAt), time.hours(listed)]).join(
+        " · ",
+      ),
+      trailing: !hasLargeText && !!onNow && <Tag tone="good" label={onNow} />,
+    };
+  };
 
   return (
     <Screen
@@ -87,17 +96,21 @@ export function StartShiftScreen() {
               </RowGroup>
             </Section>
             <Section label={t("shift.role")}>
-              <Row role="radiogroup" align="stretch">
-                {roles.map((offered) => (
-                  <OptionTile
-                    key={offered}
-                    icon={ROLE_ICONS[offered]}
-                    label={t(`staff.role.${offered}`)}
-                    chosen={offered === role}
-                    onPress={() => setPicked({ ...picked, role: offered })}
-                  />
+              <Column role="radiogroup" gap="sm">
+                {chunk(roles, hasLargeText ? 2 : 4).map((line) => (
+                  <Row key={line.join()} align="stretch">
+                    {line.map((offered) => (
+                      <OptionTile
+                        key={offered}
+                        icon={ROLE_ICONS[offered]}
+                        label={t(`staff.role.${offered}`)}
+                        chosen={offered === role}
+                        onPress={() => setPicked({ ...picked, role: offered })}
+                      />
+                    ))}
+                  </Row>
                 ))}
-              </Row>
+              </Column>
             </Section>
             <FormField
               control={control}

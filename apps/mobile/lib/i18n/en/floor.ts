@@ -33,24 +33,31 @@ export const floor = {
       action: "Void an order or a line",
       which: "Which order",
       choose: "Choose an order",
+      another: "Choose another order",
       howMany: "How many to take off",
       none: "Nothing is left to void.",
       confirm: "Void {{amount}}",
     },
     comp: {
       action: "Comp part of the bill",
-      text: "The guest sees it as “On the house”.",
+      text: "The bill comes to {{amount}}. The guest sees what you comp as “On the house”.",
       confirm: "Comp",
     },
-    keepDeposit: { action: "Keep the deposit", confirm: "Keep {{amount}}" },
+    keepDeposit: {
+      action: "Keep the deposit",
+      text: "The venue keeps it, and it is no longer owed back to the guest.",
+      confirm: "Keep {{amount}}",
+    },
     refund: {
       action: "Record a refund",
       text: "For money that you give back. It comes out of your own cash-up.",
+      beforeDoors:
+        "For money that you give back. Before the doors open, it stays out of the night’s cash-up.",
       confirm: "Record refund",
     },
     reverse: {
       action: "Reverse a payment",
-      text: "For one that was recorded by mistake. Its amount is due again, and comes off the cash-up of whoever took it.",
+      text: "For one that was recorded by mistake. Its amount is due again, and comes off any cash-up that it went into.",
       none: "This bill has no payments.",
       confirm: "Reverse",
     },
@@ -70,6 +77,9 @@ export const floor = {
       text: "The table goes back on sale. You can reopen it while it stays free.",
       missing_one: "{{count}} of the party hasn’t arrived, and will be refused at the door.",
       missing_other: "{{count}} of the party haven’t arrived, and will be refused at the door.",
+      notYet: "Settle the bill first",
+      due: "{{amount}} is still due.",
+      owedBack: "{{amount}} is owed back to the guest. A manager records the refund, under More.",
       unserved: "An order hasn’t been marked served.",
     },
     reopen: {
@@ -86,6 +96,7 @@ export const floor = {
     seatNowHint: "Counts the whole party in.",
     bookAndSeat: "Book and seat",
     held: "held back",
+    needsSignal: "Booking needs a connection, so that no table is given out twice.",
     noTable: "No table that fits is free.",
   },
 };

@@ -113,10 +113,12 @@ export const service = {
     title: "{{amount}} under the minimum spend",
     text: "If this is their last bill, add it before you take payment, or have a manager waive it.",
     add: "Add shortfall",
+    managerText: "If this is their last bill, add it or waive it before you take payment.",
     addText:
       "Add it only once the table has finished ordering. Taking it off again needs a manager.",
     confirmAdd: "Add {{amount}}",
     waive: "Waive it",
+    waiveTitle: "Waive the shortfall",
     confirmWaive: "Waive {{amount}}",
   },
   bar: {
@@ -130,6 +132,7 @@ export const service = {
       noneTitle: "Nothing waiting",
       noneText: "Ready orders stay here until they’re served, in case you need one back.",
     },
+    hint: "Tap a ticket to start it, and again when it’s ready.",
     age: "{{minutes}} min",
     late: "Sent late, taken at {{time}}",
     recall: "Recall {{label}}",

@@ -5,6 +5,8 @@ export const staff = {
     manage: "Manage the venue",
     searchGuests: "Search by name, phone or table",
     noGuests: { title: "Nobody here", text: "No booking for this night matches." },
+    noBookings: { title: "No bookings yet", text: "Each one shows here as soon as it is made." },
+    bookThem: "Book a table",
     signOutText: "Guests’ details leave this phone. You’ll need a connection to sign in again.",
     unsentTitle_one: "{{count}} action hasn’t been sent",
     unsentTitle_other: "{{count}} actions haven’t been sent",
@@ -21,6 +23,7 @@ export const staff = {
     start: "Start shift",
     notTonight: "This isn’t tonight’s event. Your shift is for {{day}}.",
     counted: "This shift has been cashed up. Start a new one from My shift.",
+    nothingTaken: "There are no takings to count. Without a float, leave these empty.",
     stalled: "This list isn’t updating. What you see may be out of date.",
     change: "Change role or event",
     none: {
@@ -90,6 +93,7 @@ export const staff = {
       title: "An action can’t be read",
       text: "Its saved copy is damaged, so it may never have been sent. Show this to your manager.",
       remove: "Remove it",
+      removeTitle: "Remove this action?",
       warning: "This is the only copy. Remove it once your manager has noted what it says.",
     },
     interrupted: {

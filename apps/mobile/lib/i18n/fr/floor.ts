@@ -39,24 +39,31 @@ export const floor: typeof en.floor = {
       action: "Annuler une commande ou une ligne",
       which: "Commande concernée",
       choose: "Choisissez une commande",
+      another: "Changer de commande",
       howMany: "Quantité à retirer",
       none: "Il ne reste rien à annuler.",
       confirm: "Annuler {{amount}}",
     },
     comp: {
       action: "Offrir une partie de l’addition",
-      text: "Le client verra « Offert par la maison ».",
+      text: "L’addition est de {{amount}}. Le client verra « Offert par la maison ».",
       confirm: "Offrir",
     },
-    keepDeposit: { action: "Conserver l’acompte", confirm: "Conserver {{amount}}" },
+    keepDeposit: {
+      action: "Conserver l’acompte",
+      text: "L’établissement le garde, et ne le doit plus au client.",
+      confirm: "Conserver {{amount}}",
+    },
     refund: {
-      action: "Enregistrer un remboursement",
+      action: "Rembourser le client",
       text: "Pour une somme que vous rendez. Elle est déduite de votre caisse.",
+      beforeDoors:
+        "Pour une somme que vous rendez. Avant l’ouverture, elle ne compte pas dans la caisse de la soirée.",
       confirm: "Rembourser",
     },
     reverse: {
       action: "Annuler un paiement",
-      text: "Pour un paiement saisi par erreur. Son montant est de nouveau dû, et sort de la caisse de la personne qui l’a encaissé.",
+      text: "Pour un paiement saisi par erreur. Son montant est de nouveau dû, et sort de toute caisse où il était compté.",
       none: "Aucun paiement sur cette addition.",
       confirm: "Annuler le paiement",
     },
@@ -78,6 +85,9 @@ export const floor: typeof en.floor = {
       missing_one: "{{count}} personne du groupe n’est pas arrivée et sera refusée à l’entrée.",
       missing_other:
         "{{count}} personnes du groupe ne sont pas arrivées et seront refusées à l’entrée.",
+      notYet: "Soldez d’abord l’addition",
+      due: "Il reste {{amount}} à payer.",
+      owedBack: "Il y a {{amount}} de trop-perçu. Un manager le rembourse, depuis le menu Plus.",
       unserved: "Une commande n’est pas marquée comme servie.",
     },
     reopen: {
@@ -94,6 +104,7 @@ export const floor: typeof en.floor = {
     seatNowHint: "Tout le groupe est compté comme entré.",
     bookAndSeat: "Réserver et installer",
     held: "bloquée",
+    needsSignal: "Il faut du réseau pour réserver, afin de ne pas attribuer une table deux fois.",
     noTable: "Aucune table assez grande n’est libre.",
   },
 };

@@ -122,10 +122,13 @@ export const service: typeof en.service = {
     title: "{{amount}} sous le minimum de consommation",
     text: "Si c’est la dernière addition, ajoutez le complément avant d’encaisser, ou demandez à un manager de l’offrir.",
     add: "Compléter",
+    managerText:
+      "Si c’est la dernière addition, ajoutez ou offrez le complément avant d’encaisser.",
     addText:
       "N’ajoutez le complément que si la table a fini de commander. Seul un manager pourra le retirer.",
     confirmAdd: "Ajouter {{amount}}",
     waive: "Offrir",
+    waiveTitle: "Offrir le complément",
     confirmWaive: "Offrir {{amount}}",
   },
   bar: {
@@ -141,10 +144,11 @@ export const service: typeof en.service = {
       noneText:
         "Les commandes prêtes restent ici jusqu’au service, au cas où il faudrait en reprendre une.",
     },
+    hint: "Touchez un bon pour le lancer, puis une fois prêt.",
     age: "{{minutes}} min",
     late: "Reçue en retard, prise à {{time}}",
     recall: "Reprendre {{label}}",
-    stock: "Disponibilités",
+    stock: "En stock",
   },
 };
 

@@ -10,6 +10,11 @@ export const staff: typeof en.staff = {
       title: "Aucun résultat",
       text: "Aucune réservation de cette soirée ne correspond.",
     },
+    noBookings: {
+      title: "Pas encore de résa",
+      text: "Chacune s’affiche ici dès qu’elle est prise.",
+    },
+    bookThem: "Réserver une table",
     signOutText:
       "Les données des clients seront retirées de ce téléphone. Il vous faudra du réseau pour vous reconnecter.",
     unsentTitle_one: "{{count}} action n’a pas été envoyée",
@@ -27,6 +32,7 @@ export const staff: typeof en.staff = {
     start: "Prendre mon service",
     notTonight: "Ce n’est pas la soirée de ce soir. Votre service est celui du {{day}}.",
     counted: "La caisse de ce service est faite. Commencez-en un autre pour continuer.",
+    nothingTaken: "Aucune recette à compter. Sans fond de caisse, laissez ces champs vides.",
     stalled: "Cette liste ne se met plus à jour. Elle peut être dépassée.",
     change: "Changer de poste ou de soirée",
     none: {
@@ -99,13 +105,15 @@ export const staff: typeof en.staff = {
       title: "Une action est illisible",
       text: "Sa copie est endommagée : elle n’a peut-être jamais été envoyée. Montrez ceci à votre manager.",
       remove: "Supprimer",
+      removeTitle: "Supprimer cette action ?",
       warning:
         "C’est la seule copie. Supprimez-la une fois que votre manager en a noté le contenu.",
     },
     interrupted: {
-      title: "L’application s’est fermée pendant cette action",
-      saved: "Elle a bien été enregistrée et prise en compte. Ne la ressaisissez pas.",
-      scan: "Vous n’avez pas vu le résultat de ce scan. La personne est-elle entrée ?",
+      title: "Action interrompue",
+      saved:
+        "L’application s’est fermée, mais l’action est bien enregistrée. Ne la ressaisissez pas.",
+      scan: "L’application s’est fermée avant le résultat du scan. La personne est-elle entrée ?",
       wentIn: "Oui, la compter",
       stayedOut: "Non, je rescanne",
     },

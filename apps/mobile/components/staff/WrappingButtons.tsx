@@ -1,0 +1,16 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Row } from "../ui/Layout";
+
+/** Buttons that fill a row, and take another sooner than break a label. */
+export function WrappingButtons({ children }: { children: ReactNode }) {
+  return (
+    <Row wrap>
+      {Children.map(children, (button) => button && <View style={styles.place}>{button}</View>)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { flexGrow: 1, maxWidth: "100%" },
+});
