@@ -74,6 +74,45 @@ test("acceptance 10: in airplane mode a scan shows “pending sync”, and syncs
   expect(await club.all("bookings")).toMatchObject([{ status: "checked_in", entriesCount: 1 }]);
 });
 
+test("on a small phone, an offline verdict leaves room to aim at the next pass", async ({
+  device,
+}) => {
+  const club = await newClub();
+  const { booking } = await club.book({ partySize: 1 });
+  const door = await device(DoorPhone, { viewport: { width: 360, height: 640 } });
+  await door.clockIn(await club.staff("door"));
+  await expect(door.page.locator("video")).toBeVisible();
+  await expect(door.counter()).toHaveText("0 / 1");
+  await door.setAirplaneMode(true);
+
+  for (const verdict of ["Valid 1/1", "Already entered"]) {
+    await door.typeCode(booking.entryCode);
+    await expect(door.verdict()).toContainText(verdict);
+    const header = await door.syncState().boundingBox();
+    const card = await door.verdict().boundingBox();
+    expect(card.y - (header.y + header.height)).toBeGreaterThan(180);
+    await expect(door.button("Re-entry")).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("a walk-in's confirmation is still there after a reload", async ({ device }) => {
+  const club = await newClub();
+  const door = await device(DoorPhone);
+  await door.clockIn(await club.staff("door"));
+  await door.tap("Guest list");
+  await door.tap("Book a table");
+  await door.choose("T1 · 4 seats");
+  await door.fill({ "Guest’s name": "Wally Passant" });
+  await door.tap("Confirm booking");
+  await expect(door.page).toHaveURL(/bookingId=/);
+
+  await door.page.reload();
+
+  await expect(door.text("Wally Passant")).toBeVisible();
+  await door.tap("Done");
+  await expect(door.counter()).toHaveText("0 / 2");
+});
+
 test("with the camera denied, typed codes give every verdict", async ({ device }) => {
   const club = await newClub({ event: { startsAt: Date.now() + 2 * DAY } });
   const later = await club.addEvent({ title: "Next Week", startsAt: Date.now() + 7 * DAY });

@@ -2,6 +2,7 @@ import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import type { CameraState } from "@/hooks/useCamera";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
@@ -15,12 +16,13 @@ interface Props {
 
 export function CameraPrompt({ state, onAsk }: Props) {
   const { t } = useTranslation();
+  const { hasLargeText } = useScreenRoom();
   // A page cannot open the browser's settings.
   const problem = state === "denied" && Platform.OS === "web" ? "blocked" : state;
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon="camera" />
+        {!hasLargeText && <IconTile icon="camera" />}
         <Column fill>
           <Text variant="row">{t(`door.camera.${problem}.title`)}</Text>
           <Text variant="meta" ink="secondary">

@@ -7,6 +7,7 @@ import { useDoor } from "@/hooks/useDoor";
 import { useLive } from "@/hooks/useLive";
 import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { nightBookings } from "@/lib/firebase/queries/night";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { BackHeader } from "../ui/BackHeader";
 import { EmptyState } from "../ui/EmptyState";
 import { Field } from "../ui/Field";
@@ -34,34 +35,42 @@ export function GuestListScreen() {
   const bookings = useNight((night) => night.bookings);
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<keyof typeof FILTERS>("all");
+  const [dismissed, setDismissed] = useState(door.verdict);
+  const { hasLargeText } = useScreenRoom();
+
+  const verdict = door.verdict !== dismissed && door.verdict;
   const found = bookings
     .filter(guestMatcher(useDeferredValue(search)))
     .sort((a, b) => nameOrder.compare(a.guestName, b.guestName));
   const options = (["all", "expected", "arrived"] as const).map((value) => ({
     value,
-    label: `${t(`door.filter.${value}`)} ${found.filter(FILTERS[value]).length}`,
+    label: t(`door.filter.${value}`) + (load.data ? ` ${found.filter(FILTERS[value]).length}` : ""),
   }));
 
+  const newBooking = { label: t("walkIn.title"), onPress: () => router.push("/staff/book") };
+  const emptiness = bookings.length === 0 ? "noBookings" : "noGuests";
+
+  // Above a keyboard, the last party's verdict would cover the next one's row.
+  function searchFor(typed: string) {
+    setSearch(typed);
+    if (door.verdict?.kind !== "undecided") setDismissed(door.verdict);
+  }
+
+  const filters = <Segmented options={options} value={filter} onChange={setFilter} />;
   const header = (
     <>
       <BackHeader
         title={t("door.guestList")}
         parent="/staff"
-        action={
-          <IconButton
-            icon="person-add"
-            label={t("walkIn.title")}
-            onPress={() => router.push("/staff/book")}
-          />
-        }
+        action={<IconButton icon="person-add" {...newBooking} />}
       />
       <Field
         kind="search"
         label={t("staff.searchGuests")}
         value={search}
-        onChangeText={setSearch}
+        onChangeText={searchFor}
       />
-      <Segmented options={options} value={filter} onChange={setFilter} />
+      {!hasLargeText && filters}
     </>
   );
 
@@ -69,17 +78,23 @@ export function GuestListScreen() {
     <Screen
       title={t("door.guestList")}
       header={header}
-      footer={door.verdict && <VerdictCard verdict={door.verdict} door={door} />}
+      footer={verdict && <VerdictCard verdict={verdict} door={door} />}
     >
       <List
+        header={hasLargeText ? filters : null}
         items={found.filter(FILTERS[filter])}
-        renderItem={(booking) => <GuestRow booking={booking} onAdmit={door.admit} />}
+        renderItem={(booking) => (
+          <GuestRow booking={booking} stacked={hasLargeText} onAdmit={door.admit} />
+        )}
         empty={
           load.data ? (
             <EmptyState
               icon="people"
-              title={t("staff.noGuests.title")}
-              text={t("staff.noGuests.text")}
+              title={t(`staff.${emptiness}.title`)}
+              text={t(`staff.${emptiness}.text`)}
+              action={
+                found.length === 0 ? { ...newBooking, label: t("staff.bookThem") } : undefined
+              }
             />
           ) : (
             <NotLoaded load={load} shape={[76, 76, 76, 76]} />

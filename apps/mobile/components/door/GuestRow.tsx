@@ -20,25 +20,29 @@ function discOf(booking: Booking) {
     : ({ icon: "checkmark", tone: "good" } as const);
 }
 
-export const GuestRow = memo(function GuestRow({
-  booking,
-  onAdmit,
-}: {
+interface Props {
   booking: Booking;
+  /** Puts the button under the name, which large text would squeeze to a few letters. */
+  stacked: boolean;
   onAdmit: (code: string) => unknown;
-}) {
+}
+
+export const GuestRow = memo(function GuestRow({ booking, stacked, onAdmit }: Props) {
   const { t } = useTranslation();
   const facts = [
     t("plan.table", { label: booking.tableLabel }),
     `${booking.entriesCount}/${booking.partySize}`,
   ];
-  if (!isLive(booking)) facts.push(t(`bookings.status.${booking.status}`));
+  if (booking.noShow) facts.push(t("table.noShow"));
+  else if (!isLive(booking)) facts.push(t(`bookings.status.${booking.status}`));
 
   return (
-    <Card style={styles.row}>
-      <IconTile {...discOf(booking)} />
-      <Column fill>
-        <Text variant="row">{booking.guestName}</Text>
+    <Card style={stacked ? styles.stack : styles.row}>
+      {!stacked && <IconTile {...discOf(booking)} />}
+      <Column fill={!stacked}>
+        <Text variant="row" numberOfLines={3}>
+          {booking.guestName}
+        </Text>
         <Text variant="meta" ink="secondary">
           {facts.join(" · ")}
         </Text>
@@ -56,6 +60,7 @@ export const GuestRow = memo(function GuestRow({
 });
 
 const styles = StyleSheet.create({
+  stack: { padding: space.md, gap: space.sm, borderRadius: radii.field },
   row: {
     minHeight: 76,
     flexDirection: "row",

@@ -2,8 +2,8 @@ import type { Booking } from "@banquette/domain/model/booking";
 import { useTranslation } from "react-i18next";
 import type { Door } from "@/hooks/useDoor";
 import type { Verdict } from "@/lib/verdict";
+import { WrappingButtons } from "../staff/WrappingButtons";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
 
 /** The rest of a party comes in on the first scan. Buttons keep their places under a quick thumb. */
 export function PartyActions({
@@ -24,31 +24,28 @@ export function PartyActions({
   if (!isValid && !(isSpent && wereInBefore)) return null;
 
   return (
-    <Row>
+    <WrappingButtons>
       <Button
-        fill
         variant="secondary"
         label={t("door.reentry")}
         disabled={!wereInBefore}
         onPress={() => door.reenter(verdict, booking)}
       />
       {isValid && (
-        <>
-          <Button
-            fill
-            variant="secondary"
-            label="+1"
-            disabled={outside === 0}
-            onPress={() => door.admit(entryCode, 1)}
-          />
-          <Button
-            fill
-            label={t("door.allIn")}
-            disabled={outside === 0}
-            onPress={() => door.admit(entryCode, outside)}
-          />
-        </>
+        <Button
+          variant="secondary"
+          label="+1"
+          disabled={outside === 0}
+          onPress={() => door.admit(entryCode, 1)}
+        />
       )}
-    </Row>
+      {isValid && (
+        <Button
+          label={t("door.allIn")}
+          disabled={outside === 0}
+          onPress={() => door.admit(entryCode, outside)}
+        />
+      )}
+    </WrappingButtons>
   );
 }

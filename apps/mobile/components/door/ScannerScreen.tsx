@@ -1,5 +1,4 @@
 import { createReadGate } from "@banquette/domain/door/readGate";
-import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -10,10 +9,9 @@ import { useDoor } from "@/hooks/useDoor";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { black, space } from "@/lib/design/tokens";
 import { StaffHeader } from "../staff/StaffHeader";
-import { Button } from "../ui/Button";
-import { IconButton } from "../ui/IconButton";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { Insets } from "../ui/Insets";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Sheet } from "../ui/Sheet";
@@ -21,13 +19,13 @@ import { CameraPrompt } from "./CameraPrompt";
 import { CodeEntry } from "./CodeEntry";
 import { Headcount } from "./Headcount";
 import { PassCamera } from "./PassCamera";
+import { ScannerTools } from "./ScannerTools";
 import { VerdictCard } from "./VerdictCard";
 import { VerdictFlash } from "./VerdictFlash";
 import { Viewfinder } from "./Viewfinder";
 
 export function ScannerScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const insets = useSafeAreaInsets();
   const column = useColumn();
   const door = useDoor();
@@ -37,12 +35,19 @@ export function ScannerScreen() {
   const [typing, setTyping] = useState(false);
   const { verdict } = door;
   const mustDecide = verdict?.kind === "undecided";
+  // On a short screen, the header gives up a row so that a verdict leaves room to aim.
+  const isCrowded = useScreenRoom().isShort && verdict !== null;
+  const cameraProblem = camera.state === "ready" || camera.state === "paused" ? null : camera.state;
+  const asksFirst = cameraProblem === "unasked" && !verdict;
   useStayAwake();
 
   function check(code: string) {
     setTyping(false);
     void door.scan(code);
   }
+
+  const card = verdict && <VerdictCard verdict={verdict} door={door} />;
+  const prompt = cameraProblem && <CameraPrompt state={cameraProblem} onAsk={camera.ask} />;
 
   return (
     <Screen title={t("staff.tabs.scanner")}>
@@ -55,58 +60,48 @@ export function ScannerScreen() {
       )}
       <View style={[styles.bar, { paddingTop: insets.top + space.md }]}>
         <Column gap="sm" style={column}>
-          <StaffHeader />
-          <Headcount />
+          <StaffHeader>{isCrowded && <Headcount stacked />}</StaffHeader>
+          {!isCrowded && <Headcount />}
         </Column>
       </View>
-      <Column fill justify="center">
-        {camera.state === "ready" || camera.state === "paused" ? (
-          <Viewfinder />
-        ) : (
-          <Insets bottom={0}>
-            <ScrollBody>
-              <Column gap="lg" style={styles.fallback}>
-                {!mustDecide && <CodeEntry onCode={check} />}
-                <CameraPrompt state={camera.state} onAsk={camera.ask} />
-              </Column>
-            </ScrollBody>
-          </Insets>
-        )}
-      </Column>
-      {verdict && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.verdictArea}
-          contentContainerStyle={[column, styles.verdict]}
-        >
-          <VerdictCard verdict={verdict} door={door} />
-        </ScrollView>
+
+      {cameraProblem ? (
+        <Insets bottom={0}>
+          <ScrollBody>
+            <Column gap="md" style={styles.fallback}>
+              {asksFirst && prompt}
+              {!mustDecide && <CodeEntry onCode={check} />}
+              {card}
+              {!asksFirst && prompt}
+            </Column>
+          </ScrollBody>
+        </Insets>
+      ) : (
+        <>
+          <Column fill justify="center" style={styles.cameraArea}>
+            {!mustDecide && <Viewfinder />}
+          </Column>
+          {card && (
+            <ScrollView style={styles.verdictArea} contentContainerStyle={[column, styles.verdict]}>
+              {card}
+            </ScrollView>
+          )}
+        </>
       )}
-      <View style={[styles.bar, { paddingBottom: insets.bottom + space.md }]}>
-        <Row style={column}>
-          <IconButton
-            icon="flashlight"
-            variant={torch ? "accent" : "plain"}
-            label={t(torch ? "door.torchOff" : "door.torchOn")}
-            disabled={camera.state !== "ready"}
-            onPress={() => setTorch(!torch)}
-          />
-          <Button
-            fill
-            variant="secondary"
-            label={t("door.guestList")}
-            disabled={mustDecide}
-            onPress={() => router.push("/staff/guests")}
-          />
-          <Button
-            fill
-            variant="secondary"
-            label={t("door.typeCode")}
-            disabled={mustDecide}
-            onPress={() => setTyping(true)}
-          />
-        </Row>
+
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {!mustDecide && (
+          <View style={[column, styles.tools]}>
+            <ScannerTools
+              hasCamera={!cameraProblem}
+              torch={torch}
+              onTorch={setTorch}
+              onType={() => setTyping(true)}
+            />
+          </View>
+        )}
       </View>
+
       {verdict && <VerdictFlash key={verdict.turn} verdict={verdict} />}
       {typing && (
         <Sheet title={t("door.typeCode")} onClose={() => setTyping(false)}>
@@ -119,8 +114,10 @@ export function ScannerScreen() {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: space.md, backgroundColor: black(65) },
+  tools: { paddingBottom: space.md },
+  cameraArea: { overflow: "hidden" },
   fallback: { paddingTop: space.md },
   // With large text on a small phone, the card scrolls and the bottom bar stays in reach.
   verdictArea: { flexGrow: 0 },
-  verdict: { paddingVertical: space.sm },
+  verdict: { paddingBottom: space.sm },
 });

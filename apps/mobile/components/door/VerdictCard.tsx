@@ -1,17 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { Door } from "@/hooks/useDoor";
 import { useVenueTime } from "@/hooks/useFormat";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
-import { colors } from "@/lib/design/tokens";
+import { colors, space } from "@/lib/design/tokens";
 import type { Verdict } from "@/lib/verdict";
+import { COMPACT_TEXT_SCALE, useScreenRoom } from "../staff/useScreenRoom";
 import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
+import { Icon, type IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
-import { Tag } from "../ui/Tag";
-import { Text } from "../ui/Text";
+import { Text, type Ink } from "../ui/Text";
 import { PartyActions } from "./PartyActions";
 import { UnknownCodeChoice } from "./UnknownCodeChoice";
 import { verdictLook } from "./verdictLook";
@@ -23,17 +24,18 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
     bookings.find(({ id }) => id === verdict.party?.bookingId),
   );
   const pending = useIsPending(({ id }) => verdict.ids.includes(id));
+  const { isShort } = useScreenRoom();
   const { tone, icon, text } = verdictLook(verdict, t);
   const lastEntry = verdict.kind === "already_entered" ? booking?.admissions.at(-1) : undefined;
 
   return (
-    <Card style={{ borderColor: colors[tone] }}>
+    <Card style={[styles.card, { borderColor: colors[tone] }]}>
       <Row>
         <Column key={verdict.turn} fill role="alert" aria-label={t("door.lastScan")}>
           <Row>
             <Icon name={icon} size={26} ink={tone} />
             <Column fill>
-              <Text variant="section" ink={tone}>
+              <Text variant="section" ink={tone} maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
                 {text}
               </Text>
             </Column>
@@ -41,11 +43,17 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
           {booking && (
             <Text
               variant="row"
-              numberOfLines={2}
+              numberOfLines={isShort && lastEntry ? 1 : 2}
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
             >{`${t("plan.table", { label: booking.tableLabel })} · ${booking.guestName}`}</Text>
           )}
           {lastEntry && (
-            <Text variant="meta" ink="copy">
+            <Text
+              variant="meta"
+              ink="copy"
+              numberOfLines={isShort ? 1 : 2}
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+            >
               {t("door.lastEntry", {
                 time: time.time(lastEntry.createdAt),
                 nickname: lastEntry.nickname,
@@ -57,14 +65,12 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
               {t("refusal.not_saved")}
             </Text>
           )}
-          <Row>
-            {tone === "good" && pending && (
-              <Tag tone="caution" icon="cloud-upload" label={t("sync.pending")} />
-            )}
-            {tone === "bad" && verdict.offline && (
-              <Tag icon="cloud-offline" label={t("door.fromStoredList")} />
-            )}
-          </Row>
+          {tone === "good" && pending && (
+            <SyncNote ink="caution" icon="cloud-upload" text={t("sync.pending")} />
+          )}
+          {tone === "bad" && verdict.offline && (
+            <SyncNote ink="secondary" icon="cloud-offline" text={t("door.fromStoredList")} />
+          )}
         </Column>
         {verdict.kind === "valid" && (
           <IconButton
@@ -79,3 +85,18 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
     </Card>
   );
 }
+
+function SyncNote({ icon, ink, text }: { icon: IconName; ink: Ink; text: string }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={14} ink={ink} />
+      <Text variant="strongMeta" ink={ink} maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+});

@@ -1,15 +1,17 @@
 import { bookForGuest, callerDetails } from "@banquette/domain/floor/bookForGuest";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useOnline } from "@/hooks/useApp";
 import { useCommand } from "@/hooks/useCommand";
 import { useTables } from "@/hooks/useEvents";
 import { useRegion } from "@/hooks/useFormat";
-import { useWorkingNight } from "@/hooks/useStaff";
+import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { useZodForm } from "@/hooks/useZodForm";
 import { PartySizeRow } from "../booking/PartySizeRow";
 import { BackHeader } from "../ui/BackHeader";
+import { Callout } from "../ui/Callout";
 import { FormField } from "../ui/FormField";
 import { LeaveGuard } from "../ui/LeaveGuard";
 import { ChoiceRow, ListRow, RowGroup } from "../ui/ListRow";
@@ -24,7 +26,9 @@ import { WalkInBookedScreen } from "./WalkInBookedScreen";
 export function WalkInScreen() {
   const { t } = useTranslation();
   const { venueId, eventId } = useWorkingNight().shift;
-  const params = useLocalSearchParams<{ tableId?: string }>();
+  const router = useRouter();
+  const online = useOnline();
+  const params = useLocalSearchParams<{ tableId?: string; bookingId?: string }>();
   const request = useCommand(bookForGuest);
   const { control, handleSubmit, formState } = useZodForm(callerDetails(useRegion()), {
     guestName: "",
@@ -38,7 +42,12 @@ export function WalkInScreen() {
   }).field;
   const [tableId, setTableId] = useState(params.tableId);
   const [seatNow, setSeatNow] = useState(false);
-  const [bookingId, setBookingId] = useState<string>();
+  const [justBookedId, setJustBookedId] = useState<string>();
+  // After a reload, an empty form would suggest that the booking was never made.
+  const linkedId = useNight(
+    (night) => night.bookings.find(({ id }) => id === params.bookingId)?.id,
+  );
+  const bookingId = justBookedId ?? linkedId;
   const table = useTables(venueId).data?.find(({ id }) => id === tableId);
 
   const book = handleSubmit(async (details) => {
@@ -51,7 +60,9 @@ export function WalkInScreen() {
         tableId: table.id,
         seatNow,
       }));
-    if (result?.ok) setBookingId(result.bookingId);
+    if (!result?.ok) return;
+    setJustBookedId(result.bookingId);
+    router.setParams({ bookingId: result.bookingId });
   });
   if (bookingId) return <WalkInBookedScreen bookingId={bookingId} />;
 
@@ -70,6 +81,7 @@ export function WalkInScreen() {
       }
     >
       <ScrollBody>
+        <Callout tone="caution" text={!online && t("walkIn.needsSignal")} />
         {table ? (
           <>
             <RowGroup>
