@@ -1,4 +1,4 @@
-import { MINUTE } from "@banquette/domain/time";
+import { HOUR, MINUTE } from "@banquette/domain/time";
 import { lineOf } from "../tests/support/club";
 import { GuestPhone } from "./devices/GuestPhone";
 import { StaffPhone } from "./devices/StaffPhone";
@@ -246,4 +246,34 @@ test("a waiter who picks their tables is alerted only for those", async ({ devic
   await bar.does("setOrderStatus", { orderId, from: "preparing", to: "ready" });
   await expect(waiter.tile("T1")).toContainText("1 ready");
   await expect.poll(() => summons.length).toBe(2);
+});
+
+test("closing a table that still owes says how much, and leads to Checkout", async ({ device }) => {
+  const club = await newClub();
+  const { guest, booking } = await club.seat();
+  await guest.does("placeOrder", { bookingId: booking.id, lines: [lineOf(club.menu.rose)] });
+  const waiter = await device(WaiterPhone);
+  await waiter.clockIn(await club.staff("waiter"));
+  await waiter.openTable("T1");
+
+  await waiter.more("Close table");
+
+  await expect(waiter.sheet()).toContainText("€85.00 is still due.");
+  await waiter.submit("Checkout");
+  await expect(waiter.heading("T1 · Checkout")).toBeVisible();
+});
+
+test("a refund says whether it comes out of the cash-up", async ({ device }) => {
+  const club = await newClub({ event: { startsAt: Date.now() + HOUR } });
+  const [{ booking }, manager] = [await club.book(), await club.staff("manager")];
+  await manager.does("recordDeposit", { bookingId: booking.id, method: "card", amountCents: 5000 });
+  const phone = await device(WaiterPhone);
+  await phone.clockIn(manager);
+  await phone.openTable("T1");
+
+  await phone.more("Record a refund");
+
+  await expect(phone.sheet()).toContainText("it stays out of the night’s cash-up");
+  await club.put("events", { ...club.event, startsAt: Date.now() - HOUR });
+  await expect(phone.sheet()).toContainText("It comes out of your own cash-up.");
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Checkout } from "@/hooks/useCheckout";
 import { useMoney } from "@/hooks/useFormat";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { AmountRow } from "../ui/AmountRow";
 import { Row } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
@@ -13,22 +14,26 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { method, dueCents, owedCents, changeCents, request, confirm } = checkout;
+  const { hasLargeText } = useScreenRoom();
   const isShort = changeCents !== null && changeCents < 0;
   const change = money.exact(Math.abs(changeCents ?? 0));
   const changeLabel = t(isShort ? "checkout.short" : "checkout.change");
 
   return (
     <>
-      <AmountRow
-        total
-        label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}
-        cents={Math.abs(dueCents)}
-      />
+      {/* The button names the amount too, and three rows of large text would hide the form. */}
+      {!(hasLargeText && changeCents !== null) && (
+        <AmountRow
+          total
+          label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}
+          cents={Math.abs(dueCents)}
+        />
+      )}
       {changeCents !== null && (
         <Row role="status" aria-label={`${changeLabel}, ${change}`} justify="space-between" wrap>
           <Text variant="row">{changeLabel}</Text>
           <Text
-            variant={change.length > LONGEST_FIGURE ? "page" : "figure"}
+            variant={hasLargeText || change.length > LONGEST_FIGURE ? "page" : "figure"}
             ink={isShort ? "bad" : "good"}
             allowFontScaling={false}
           >

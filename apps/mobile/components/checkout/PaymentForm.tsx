@@ -4,6 +4,7 @@ import { likelyCash } from "@banquette/domain/service/banknotes";
 import { useTranslation } from "react-i18next";
 import type { Checkout } from "@/hooks/useCheckout";
 import { useMoney } from "@/hooks/useFormat";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { Chip } from "../ui/Chip";
 import { FormField } from "../ui/FormField";
 import { Column, Row } from "../ui/Layout";
@@ -16,6 +17,8 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { control, method, people, dueCents, owedCents, changeCents } = checkout;
+  const { hasLargeText } = useScreenRoom();
+  const Pair = hasLargeText ? Column : Row;
   const shares = splitEvenly(dueCents, people);
   const sharesInWords = [...new Set(shares)]
     .map((cents) => `${shares.filter((share) => share === cents).length} × ${money.exact(cents)}`)
@@ -53,8 +56,8 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
           </>
         )}
         {method && (
-          <Row align="flex-start">
-            <Column fill>
+          <Pair gap="sm" align="stretch">
+            <Column fill={!hasLargeText}>
               <FormField
                 control={control}
                 name="amountCents"
@@ -63,7 +66,7 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
                 hint={t("checkout.amountHint")}
               />
             </Column>
-            <Column fill>
+            <Column fill={!hasLargeText}>
               <FormField
                 control={control}
                 name="tipCents"
@@ -71,7 +74,7 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
                 label={t("checkout.tip")}
               />
             </Column>
-          </Row>
+          </Pair>
         )}
         <RowGroup>
           <ListRow

@@ -8,12 +8,13 @@ import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useIsManager } from "@/hooks/useManager";
 import { useTheme } from "@/hooks/useTheme";
+import { WrappingButtons } from "../staff/WrappingButtons";
 import { ReasonSheet } from "../tablePanel/more/ReasonSheet";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** Comes before the payment, so that nobody charges a card twice for one last bill. */
@@ -42,26 +43,20 @@ export function ShortfallCard({ booking }: { booking: Booking }) {
           {t("shortfall.title", { amount })}
         </Text>
         <Text variant="meta" ink="copy">
-          {t("shortfall.text")}
+          {t(manages ? "shortfall.managerText" : "shortfall.text")}
         </Text>
       </Column>
       <Callout text={charge.error} />
-      <Row>
-        <Button
-          fill
-          variant="secondary"
-          label={t("shortfall.add")}
-          onPress={() => setSheet("add")}
-        />
+      <WrappingButtons>
+        <Button variant="secondary" label={t("shortfall.add")} onPress={() => setSheet("add")} />
         {manages && (
           <Button
-            fill
             variant="secondary"
             label={t("shortfall.waive")}
             onPress={() => setSheet("waive")}
           />
         )}
-      </Row>
+      </WrappingButtons>
       {sheet === "add" && (
         <ConfirmSheet
           variant="primary"
@@ -74,7 +69,7 @@ export function ShortfallCard({ booking }: { booking: Booking }) {
       )}
       {sheet === "waive" && (
         <ReasonSheet
-          title={t("shortfall.title", { amount })}
+          title={t("shortfall.waiveTitle")}
           confirmLabel={t("shortfall.confirmWaive", { amount })}
           request={waive}
           onConfirm={(reason) => waive.send({ bookingId, reason })}

@@ -6,6 +6,7 @@ import { useIsPending } from "@/hooks/useOutbox";
 import { openDialler } from "@/lib/device/links";
 import { nightNotes } from "@/lib/firebase/queries/night";
 import { BookingStatusTag } from "../booking/BookingStatusTag";
+import { COMPACT_TEXT_SCALE } from "../staff/useScreenRoom";
 import { Card } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { IconButton } from "../ui/IconButton";
@@ -23,9 +24,11 @@ export function PartyCard({ booking }: { booking: Booking }) {
 
   return (
     <Card>
-      <Row>
+      <Row align="flex-start">
         <Column fill>
-          <Text variant="section">{guestName}</Text>
+          <Text variant="section" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+            {guestName}
+          </Text>
           {guestPhone !== "" && (
             <Text variant="meta" ink="secondary">
               {guestPhone}

@@ -7,9 +7,9 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useVenue } from "@/hooks/useVenue";
 import { OrderCard } from "../orders/OrderCard";
+import { WrappingButtons } from "../staff/WrappingButtons";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
-import { Row } from "../ui/Layout";
 
 export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable: boolean }) {
   const { t } = useTranslation();
@@ -33,10 +33,9 @@ export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable
       />
       <Callout text={request.error} />
       {(canRepeat || isOpen) && (
-        <Row>
+        <WrappingButtons>
           {canRepeat && (
             <Button
-              fill
               variant="secondary"
               icon="repeat"
               label={t("table.repeat")}
@@ -47,13 +46,12 @@ export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable
           )}
           {isOpen && (
             <Button
-              fill
               variant={order.status === "ready" ? "primary" : "secondary"}
               label={t("table.markServed")}
               onPress={() => request.send({ orderId: order.id, from: order.status, to: "served" })}
             />
           )}
-        </Row>
+        </WrappingButtons>
       )}
     </OrderCard>
   );

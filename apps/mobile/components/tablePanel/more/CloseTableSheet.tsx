@@ -1,9 +1,11 @@
-import { closeBooking } from "@banquette/domain/floor/closeBooking";
+import { closeBooking, obstacleToClosing } from "@banquette/domain/floor/closeBooking";
+import { isLive } from "@banquette/domain/model/booking";
 import { isOpenOrder } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import type { TableSheetProps } from "./tableSheet";
+import { UnsettledSheet } from "./UnsettledSheet";
 
 export function CloseTableSheet({ booking, orders, onClose }: TableSheetProps) {
   const { t } = useTranslation();
@@ -14,6 +16,9 @@ export function CloseTableSheet({ booking, orders, onClose }: TableSheetProps) {
     orders.some(isOpenOrder) && t("table.close.unserved"),
     t("table.close.text"),
   ];
+  if (isLive(booking) && obstacleToClosing(booking))
+    return <UnsettledSheet booking={booking} onClose={onClose} />;
+
   return (
     <ConfirmSheet
       variant="primary"

@@ -12,6 +12,7 @@ export function KeepDepositSheet({ booking, onClose }: TableSheetProps) {
   return (
     <ReasonSheet
       title={t("table.keepDeposit.action")}
+      text={t("table.keepDeposit.text")}
       confirmLabel={t("table.keepDeposit.confirm", { amount })}
       request={request}
       onConfirm={(reason) => request.send({ bookingId: booking.id, reason })}

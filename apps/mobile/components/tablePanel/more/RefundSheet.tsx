@@ -4,6 +4,8 @@ import { recordRefund } from "@banquette/domain/till/recordRefund";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
+import { useNow } from "@/hooks/useNow";
+import { useNight } from "@/hooks/useStaff";
 import { MethodTiles } from "../../checkout/MethodTiles";
 import { AmountSheet } from "./AmountSheet";
 import type { TableSheetProps } from "./tableSheet";
@@ -12,10 +14,12 @@ export function RefundSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const request = useCommand(recordRefund, onClose);
   const [method, setMethod] = useState<PaymentMethod>("card");
+  const doorsOpenAt = useNight((night) => night.event?.startsAt ?? 0);
+  const isBeforeDoors = useNow() < doorsOpenAt;
   return (
     <AmountSheet
       title={t("table.refund.action")}
-      text={t("table.refund.text")}
+      text={t(isBeforeDoors ? "table.refund.beforeDoors" : "table.refund.text")}
       confirmLabel={t("table.refund.confirm")}
       suggestedCents={-amountDue(booking)}
       request={request}

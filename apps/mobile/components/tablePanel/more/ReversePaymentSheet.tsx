@@ -4,7 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
+import { useLive } from "@/hooks/useLive";
+import { billPayments } from "@/lib/firebase/queries/night";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
+import { NotLoaded } from "../../ui/NotLoaded";
 import { ReasonSheet } from "./ReasonSheet";
 import type { TableSheetProps } from "./tableSheet";
 
@@ -12,6 +15,7 @@ export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const request = useCommand(reversePayment, onClose);
+  const load = useLive(billPayments(booking, booking.id));
   const payments = useBillPayments(booking);
   const [paymentId, setPaymentId] = useState<string>();
   return (
@@ -26,19 +30,23 @@ export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
       }
       onClose={onClose}
     >
-      <RowGroup>
-        {payments.length === 0 && <ListRow title={t("table.reverse.none")} />}
-        {payments.map(({ id, cents, label, detail }) => (
-          <ChoiceRow
-            key={id}
-            role="radio"
-            title={money.exact(cents)}
-            detail={`${label} · ${detail}`}
-            checked={id === paymentId}
-            onPress={() => setPaymentId(id)}
-          />
-        ))}
-      </RowGroup>
+      {load.data ? (
+        <RowGroup>
+          {payments.length === 0 && <ListRow title={t("table.reverse.none")} />}
+          {payments.map(({ id, cents, label, detail }) => (
+            <ChoiceRow
+              key={id}
+              role="radio"
+              title={money.exact(cents)}
+              detail={`${label} · ${detail}`}
+              checked={id === paymentId}
+              onPress={() => setPaymentId(id)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <NotLoaded load={load} shape={[72]} />
+      )}
     </ReasonSheet>
   );
 }

@@ -4,18 +4,21 @@ import { isVoidable, mayVoid, voidOrder } from "@banquette/domain/till/voidOrder
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCommand } from "@/hooks/useCommand";
-import { useMoney } from "@/hooks/useFormat";
+import { useMoney, useVenueTime } from "@/hooks/useFormat";
 import { useProfile } from "@/hooks/useProfile";
+import { useVenue } from "@/hooks/useVenue";
 import { describeOrder, newestFirst } from "../../orders/orderWords";
+import { Button } from "../../ui/Button";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
 import { Section } from "../../ui/Section";
-import { Stepper } from "../../ui/Stepper";
 import { ReasonSheet } from "./ReasonSheet";
 import type { TableSheetProps } from "./tableSheet";
+import { VoidLine } from "./VoidLine";
 
 export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const money = useMoney();
+  const time = useVenueTime(useVenue().data);
   const { data: profile } = useProfile();
   const request = useCommand(voidOrder, onClose);
   const [order, setOrder] = useState<Order>();
@@ -60,7 +63,11 @@ export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
                   key={sale.id}
                   role="radio"
                   title={describeOrder(sale, t)}
-                  detail={allowed ? t(`orders.status.${sale.status}`) : t("refusal.needs_manager")}
+                  detail={
+                    allowed
+                      ? `${time.time(sale.createdAt)} · ${t(`orders.status.${sale.status}`)}`
+                      : t("refusal.needs_manager")
+                  }
                   checked={false}
                   disabled={!allowed}
                   onPress={() => choose(sale)}
@@ -68,23 +75,24 @@ export function VoidSheet({ booking, orders, onClose }: TableSheetProps) {
               );
             })}
           {lines.map(({ name, qty, most }, index) => (
-            <ListRow
+            <VoidLine
               key={index}
-              title={name}
-              trailing={
-                <Stepper
-                  label={name}
-                  value={qty}
-                  min={0}
-                  max={most}
-                  onChange={(next) =>
-                    setQuantities(quantities.map((other, at) => (at === index ? next : other)))
-                  }
-                />
+              name={name}
+              qty={qty}
+              most={most}
+              onChange={(next) =>
+                setQuantities(quantities.map((other, at) => (at === index ? next : other)))
               }
             />
           ))}
         </RowGroup>
+        {order && sales.length > 1 && (
+          <Button
+            variant="text"
+            label={t("table.void.another")}
+            onPress={() => setOrder(undefined)}
+          />
+        )}
       </Section>
     </ReasonSheet>
   );
