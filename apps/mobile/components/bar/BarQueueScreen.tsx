@@ -17,6 +17,7 @@ import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
 import { Segmented } from "../ui/Segmented";
+import { Text } from "../ui/Text";
 import { BarTicket } from "./BarTicket";
 
 const VIEWS = ["queue", "ready"] as const;
@@ -43,6 +44,11 @@ export function BarQueueScreen() {
     if (!result.ok) toast.show("caution", t(`refusal.${result.reason}`));
   }
 
+  const hint = (
+    <Text variant="meta" ink="copy">
+      {t("bar.hint")}
+    </Text>
+  );
   const header = (
     <>
       <StaffHeader
@@ -57,7 +63,7 @@ export function BarQueueScreen() {
       <Segmented
         options={VIEWS.map((value) => ({
           value,
-          label: `${t(`bar.${value}.label`)} ${tickets[value].length}`,
+          label: t(`bar.${value}.label`) + (load.data ? ` ${tickets[value].length}` : ""),
         }))}
         value={view}
         onChange={setView}
@@ -68,6 +74,7 @@ export function BarQueueScreen() {
   return (
     <Screen wide title={t("staff.tabs.bar")} header={header}>
       <List
+        header={view === "queue" && tickets.queue.length > 0 ? hint : null}
         items={tickets[view]}
         minItemWidth={TICKET_WIDTH}
         renderItem={(order) => (

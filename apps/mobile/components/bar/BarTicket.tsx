@@ -42,7 +42,9 @@ export const BarTicket = memo(function BarTicket({ order, takenAt, onMove }: Pro
         style={[surfaces.card, styles.fill, styles.ticket, { borderColor }]}
       >
         <Row justify="space-between" wrap>
-          <Text variant="page">{order.tableLabel}</Text>
+          <Text variant="page" style={styles.label}>
+            {order.tableLabel}
+          </Text>
           <TicketAge since={order.createdAt} />
         </Row>
         <Column gap="xs" style={styles.fill}>
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     opacity: 1,
   },
+  label: { flexShrink: 1 },
   foot: { minHeight: sizes.control, paddingRight: sizes.control, alignContent: "center" },
   recall: { position: "absolute", right: space.sm, bottom: space.sm },
 });

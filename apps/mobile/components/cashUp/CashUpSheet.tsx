@@ -15,6 +15,7 @@ import { Card } from "../ui/Card";
 import { FormField } from "../ui/FormField";
 import { FormSheet } from "../ui/FormSheet";
 import { SubmitButton } from "../ui/SubmitButton";
+import { Text } from "../ui/Text";
 import { TallyRows } from "./TallyRows";
 
 const zeroIfEmpty = typedOptionalAmount.transform((cents) => cents ?? 0);
@@ -84,6 +85,9 @@ export function CashUpSheet({ title, eventId, staffId, taken, notLoaded, onClose
       ) : (
         notLoaded || (
           <>
+            {taken.cash === 0 && taken.card === 0 && (
+              <Text ink="copy">{t("shift.nothingTaken")}</Text>
+            )}
             <FormField
               control={control}
               name="floatCents"

@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { colors, radii, sizes, space } from "@/lib/design/tokens";
+import { COMPACT_TEXT_SCALE } from "../staff/useScreenRoom";
 import { Elapsed } from "../ui/Elapsed";
 import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Layout";
@@ -29,11 +30,11 @@ export function OldestCallBar({
         <Icon name="hand-left" size={24} color={colors.ink} />
       </Pulse>
       <Column fill>
-        <Text variant="row" color={colors.ink}>
+        <Text variant="row" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} color={colors.ink}>
           {t("recap.isCalling", { label: oldest.booking.tableLabel })}
         </Text>
         {others.length > 0 && (
-          <Text variant="meta" color={colors.ink}>
+          <Text variant="meta" maxFontSizeMultiplier={COMPACT_TEXT_SCALE} color={colors.ink}>
             {t("recap.moreCalls", { count: others.length })}
           </Text>
         )}
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.control,
     paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,

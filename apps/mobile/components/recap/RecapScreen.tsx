@@ -16,9 +16,11 @@ import { useStayAwake } from "@/hooks/useStayAwake";
 import { useTableAlerts } from "@/hooks/useTableAlerts";
 import { nightBookings, nightNotes } from "@/lib/firebase/queries/night";
 import { StaffHeader } from "../staff/StaffHeader";
+import { useScreenRoom } from "../staff/useScreenRoom";
 import { EmptyState } from "../ui/EmptyState";
 import { Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
+import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
@@ -29,6 +31,7 @@ import { FreeTableTile, TableTile } from "./TableTile";
 
 const VIEWS = ["room", "mine", "ended"] as const;
 const TILE_WIDTH = 156;
+const LARGE_TEXT_TILE_WIDTH = 260;
 
 export function RecapScreen() {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function RecapScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>("room");
   const [typed, setTyped] = useState("");
   const [picking, setPicking] = useState(false);
+  const { hasLargeText } = useScreenRoom();
 
   const isOwn = ({ tableId }: { tableId: string }) => ownIds.includes(tableId);
   const watched = ownIds.length > 0 ? bookings.filter(isOwn) : bookings;
@@ -61,13 +65,9 @@ export function RecapScreen() {
   const emptiness = search ? "search" : view;
   const pick = { label: t("recap.pick"), onPress: () => setPicking(true) };
 
-  const header = (
-    <>
-      <StaffHeader
-        action={
-          <IconButton icon="star" variant={ownIds.length > 0 ? "accent" : "plain"} {...pick} />
-        }
-      />
+  // With large text these scroll away with the grid, which would otherwise show half a tile.
+  const finders = (
+    <Column gap="md">
       <Field kind="search" label={t("staff.searchGuests")} value={typed} onChangeText={setTyped} />
       {!search && (
         <Segmented
@@ -76,6 +76,16 @@ export function RecapScreen() {
           onChange={setView}
         />
       )}
+    </Column>
+  );
+  const header = (
+    <>
+      <StaffHeader
+        action={
+          <IconButton icon="star" variant={ownIds.length > 0 ? "accent" : "plain"} {...pick} />
+        }
+      />
+      {!hasLargeText && finders}
     </>
   );
 
@@ -88,7 +98,8 @@ export function RecapScreen() {
     >
       <List
         items={shown}
-        minItemWidth={TILE_WIDTH}
+        header={hasLargeText ? finders : null}
+        minItemWidth={hasLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH}
         getItemType={({ booking }) => (booking ? "booked" : "free")}
         renderItem={({ id, label, booking }) =>
           booking ? (

@@ -17,6 +17,11 @@ import { Tag } from "../ui/Tag";
 import { Tappable } from "../ui/Tappable";
 import { Text } from "../ui/Text";
 
+/** Longer labels get smaller type: cut short, "Mezzanine 1" and "Mezzanine 2" would look alike. */
+const LONGEST_LARGE_LABEL = 7;
+
+const faceOf = (label: string) => (label.length > LONGEST_LARGE_LABEL ? "row" : "money");
+
 interface Props {
   booking: Booking;
   readyCount: number;
@@ -49,7 +54,7 @@ export const TableTile = memo(function TableTile({
       ]}
     >
       <Row justify="space-between" wrap>
-        <Text variant="money" numberOfLines={1} style={styles.label}>
+        <Text variant={faceOf(tableLabel)} style={styles.label}>
           {tableLabel}
         </Text>
         {isLive(booking) ? (
@@ -58,6 +63,8 @@ export const TableTile = memo(function TableTile({
             icon="people"
             label={`${entriesCount}/${partySize}`}
           />
+        ) : booking.noShow ? (
+          <Tag tone="bad" label={t("table.noShow")} />
         ) : (
           <BookingStatusTag status={booking.status} />
         )}
@@ -68,7 +75,7 @@ export const TableTile = memo(function TableTile({
       {call && (
         <Row gap="xs">
           <Icon name="hand-left" size={18} ink="caution" />
-          <Text variant="row" ink="caution">
+          <Text variant="row" ink="caution" style={styles.label}>
             {t("recap.calling")} <Elapsed since={call.createdAt} />
           </Text>
         </Row>
@@ -108,7 +115,7 @@ export const FreeTableTile = memo(function FreeTableTile({
       style={[surfaces.card, styles.tile, styles.free]}
     >
       <Column fill>
-        <Text variant="money" ink="secondary" numberOfLines={1}>
+        <Text variant={faceOf(label)} ink="secondary">
           {label}
         </Text>
       </Column>

@@ -15,7 +15,7 @@ import { IconTile } from "../ui/IconTile";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-const ICONS: Record<OutboxType, IconName> = {
+const ICONS: Record<Exclude<OutboxType, "recordPayment">, IconName> = {
   scanEntry: "enter",
   undoEntry: "arrow-undo",
   recordReentry: "repeat",
@@ -23,7 +23,6 @@ const ICONS: Record<OutboxType, IconName> = {
   placeOrder: "receipt",
   setOrderStatus: "wine",
   chargeShortfall: "trending-up",
-  recordPayment: "card",
 };
 
 interface Props {
@@ -64,7 +63,7 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
     const lines = "lines" in command ? command.lines : [];
     return lines
       .map(({ qty, menuItemId }) => describeLine({ qty, name: nameOf(menuItemId) }))
-      .join(", ");
+      .join("\n");
   }
   const subject = tableLabel
     ? t("plan.table", { label: tableLabel })
@@ -73,7 +72,7 @@ export function ActionCard({ command, tableLabel, by, tone, children }: Props) {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={ICONS[command.type]} tone={tone} />
+        <IconTile icon={"method" in command ? command.method : ICONS[command.type]} tone={tone} />
         <Column fill>
           <Text variant="row">{title()}</Text>
           <Text variant="meta" ink="secondary">

@@ -13,7 +13,7 @@ export function DiscardButton({ onDiscard }: { onDiscard: () => unknown }) {
       <Button variant="destructive" label={label} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
-          title={label}
+          title={t("sync.damaged.removeTitle")}
           text={t("sync.damaged.warning")}
           confirmLabel={label}
           onConfirm={onDiscard}
