@@ -14,15 +14,16 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { method, dueCents, owedCents, changeCents, request, confirm } = checkout;
-  const { hasLargeText } = useScreenRoom();
+  const room = useScreenRoom();
   const isShort = changeCents !== null && changeCents < 0;
   const change = money.exact(Math.abs(changeCents ?? 0));
+  const isTight = room.isShort || room.hasLargeText || change.length > LONGEST_FIGURE;
   const changeLabel = t(isShort ? "checkout.short" : "checkout.change");
 
   return (
     <>
       {/* The button names the amount too, and three rows of large text would hide the form. */}
-      {!(hasLargeText && changeCents !== null) && (
+      {!(room.hasLargeText && changeCents !== null) && (
         <AmountRow
           total
           label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}
@@ -33,7 +34,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
         <Row role="status" aria-label={`${changeLabel}, ${change}`} justify="space-between" wrap>
           <Text variant="row">{changeLabel}</Text>
           <Text
-            variant={hasLargeText || change.length > LONGEST_FIGURE ? "page" : "figure"}
+            variant={isTight ? "page" : "figure"}
             ink={isShort ? "bad" : "good"}
             allowFontScaling={false}
           >
