@@ -13,8 +13,8 @@ interface Props {
 export function PartySizeRow({ seats, min = 1, ...stepper }: Props) {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column fill>
+    <Row wrap justify="space-between">
+      <Column style={{ maxWidth: "100%" }}>
         <Text variant="row">{t("plan.partySize")}</Text>
         <Text variant="meta" ink="secondary">
           {t("plan.upTo", { seats })}

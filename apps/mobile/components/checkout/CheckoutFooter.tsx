@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import type { Checkout } from "@/hooks/useCheckout";
 import { useMoney } from "@/hooks/useFormat";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { AmountRow } from "../ui/AmountRow";
 import { Row } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
+import { useShortScreen } from "../ui/useShortScreen";
 
 /** Past this many characters, the largest type would not fit a small phone. */
 const LONGEST_FIGURE = 7;
@@ -14,16 +15,17 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { method, dueCents, owedCents, changeCents, request, confirm } = checkout;
-  const room = useScreenRoom();
+  const shortScreen = useShortScreen();
+  const largeText = useLargeText();
   const isShort = changeCents !== null && changeCents < 0;
   const change = money.exact(Math.abs(changeCents ?? 0));
-  const isTight = room.isShort || room.hasLargeText || change.length > LONGEST_FIGURE;
+  const isTight = isShort || largeText || change.length > LONGEST_FIGURE;
   const changeLabel = t(isShort ? "checkout.short" : "checkout.change");
 
   return (
     <>
       {/* The button names the amount too, and three rows of large text would hide the form. */}
-      {!(room.hasLargeText && changeCents !== null) && (
+      {!(largeText && changeCents !== null) && (
         <AmountRow
           total
           label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}

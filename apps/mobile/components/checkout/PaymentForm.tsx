@@ -4,21 +4,21 @@ import { likelyCash } from "@banquette/domain/service/banknotes";
 import { useTranslation } from "react-i18next";
 import type { Checkout } from "@/hooks/useCheckout";
 import { useMoney } from "@/hooks/useFormat";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { Chip } from "../ui/Chip";
 import { FormField } from "../ui/FormField";
 import { Column, Row } from "../ui/Layout";
 import { ListRow, RowGroup } from "../ui/ListRow";
 import { Section } from "../ui/Section";
 import { Stepper } from "../ui/Stepper";
+import { useLargeText } from "../ui/useLargeText";
 import { MethodTiles } from "./MethodTiles";
 
 export function PaymentForm({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
   const { control, method, people, dueCents, owedCents, changeCents } = checkout;
-  const { hasLargeText } = useScreenRoom();
-  const Pair = hasLargeText ? Column : Row;
+  const largeText = useLargeText();
+  const Pair = largeText ? Column : Row;
   const shares = splitEvenly(dueCents, people);
   const sharesInWords = [...new Set(shares)]
     .map((cents) => `${shares.filter((share) => share === cents).length} × ${money.exact(cents)}`)
@@ -57,7 +57,7 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
         )}
         {method && (
           <Pair gap="sm" align="stretch">
-            <Column fill={!hasLargeText}>
+            <Column fill={!largeText}>
               <FormField
                 control={control}
                 name="amountCents"
@@ -66,7 +66,7 @@ export function PaymentForm({ checkout }: { checkout: Checkout }) {
                 hint={t("checkout.amountHint")}
               />
             </Column>
-            <Column fill={!hasLargeText}>
+            <Column fill={!largeText}>
               <FormField
                 control={control}
                 name="tipCents"

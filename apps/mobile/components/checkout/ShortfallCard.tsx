@@ -8,9 +8,9 @@ import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
 import { useIsManager } from "@/hooks/useManager";
 import { useTheme } from "@/hooks/useTheme";
-import { WrappingButtons } from "../staff/WrappingButtons";
 import { ReasonSheet } from "../tablePanel/more/ReasonSheet";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
@@ -47,7 +47,7 @@ export function ShortfallCard({ booking }: { booking: Booking }) {
         </Text>
       </Column>
       <Callout text={charge.error} />
-      <WrappingButtons>
+      <ButtonRow>
         <Button variant="secondary" label={t("shortfall.add")} onPress={() => setSheet("add")} />
         {manages && (
           <Button
@@ -56,7 +56,7 @@ export function ShortfallCard({ booking }: { booking: Booking }) {
             onPress={() => setSheet("waive")}
           />
         )}
-      </WrappingButtons>
+      </ButtonRow>
       {sheet === "add" && (
         <ConfirmSheet
           variant="primary"

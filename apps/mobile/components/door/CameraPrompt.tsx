@@ -2,12 +2,12 @@ import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import type { CameraState } from "@/hooks/useCamera";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
+import { useLargeText } from "../ui/useLargeText";
 
 interface Props {
   state: Exclude<CameraState, "paused" | "ready">;
@@ -16,13 +16,13 @@ interface Props {
 
 export function CameraPrompt({ state, onAsk }: Props) {
   const { t } = useTranslation();
-  const { hasLargeText } = useScreenRoom();
+  const largeText = useLargeText();
   // A page cannot open the browser's settings.
   const problem = state === "denied" && Platform.OS === "web" ? "blocked" : state;
   return (
     <Card>
       <Row gap="md">
-        {!hasLargeText && <IconTile icon="camera" />}
+        {!largeText && <IconTile icon="camera" />}
         <Column fill>
           <Text variant="row">{t(`door.camera.${problem}.title`)}</Text>
           <Text variant="meta" ink="secondary">

@@ -7,7 +7,6 @@ import { useDoor } from "@/hooks/useDoor";
 import { useLive } from "@/hooks/useLive";
 import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { nightBookings } from "@/lib/firebase/queries/night";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { BackHeader } from "../ui/BackHeader";
 import { EmptyState } from "../ui/EmptyState";
 import { Field } from "../ui/Field";
@@ -16,6 +15,7 @@ import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
 import { Segmented } from "../ui/Segmented";
+import { useLargeText } from "../ui/useLargeText";
 import { GuestRow, isExpected } from "./GuestRow";
 import { VerdictCard } from "./VerdictCard";
 
@@ -36,7 +36,7 @@ export function GuestListScreen() {
   const [search, setSearch] = useState("");
   const [filter, setFilter] = useState<keyof typeof FILTERS>("all");
   const [dismissed, setDismissed] = useState(door.verdict);
-  const { hasLargeText } = useScreenRoom();
+  const largeText = useLargeText();
 
   const verdict = door.verdict !== dismissed && door.verdict;
   const found = bookings
@@ -70,7 +70,7 @@ export function GuestListScreen() {
         value={search}
         onChangeText={searchFor}
       />
-      {!hasLargeText && filters}
+      {!largeText && filters}
     </>
   );
 
@@ -81,10 +81,10 @@ export function GuestListScreen() {
       footer={verdict && <VerdictCard verdict={verdict} door={door} />}
     >
       <List
-        header={hasLargeText ? filters : null}
+        header={largeText ? filters : null}
         items={found.filter(FILTERS[filter])}
         renderItem={(booking) => (
-          <GuestRow booking={booking} stacked={hasLargeText} onAdmit={door.admit} />
+          <GuestRow booking={booking} stacked={largeText} onAdmit={door.admit} />
         )}
         empty={
           load.data ? (

@@ -5,9 +5,8 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useLive } from "@/hooks/useLive";
 import { useNight, useWorkingNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
-import { space } from "@/lib/design/tokens";
+import { COMPACT_TEXT_SCALE, space } from "@/lib/design/tokens";
 import { nightBookings } from "@/lib/firebase/queries/night";
-import { COMPACT_TEXT_SCALE } from "../staff/useScreenRoom";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 

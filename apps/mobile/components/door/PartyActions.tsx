@@ -2,8 +2,8 @@ import type { Booking } from "@banquette/domain/model/booking";
 import { useTranslation } from "react-i18next";
 import type { Door } from "@/hooks/useDoor";
 import type { Verdict } from "@/lib/verdict";
-import { WrappingButtons } from "../staff/WrappingButtons";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 
 /** The rest of a party comes in on the first scan. Buttons keep their places under a quick thumb. */
 export function PartyActions({
@@ -24,7 +24,7 @@ export function PartyActions({
   if (!isValid && !(isSpent && wereInBefore)) return null;
 
   return (
-    <WrappingButtons>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t("door.reentry")}
@@ -46,6 +46,6 @@ export function PartyActions({
           onPress={() => door.admit(entryCode, outside)}
         />
       )}
-    </WrappingButtons>
+    </ButtonRow>
   );
 }

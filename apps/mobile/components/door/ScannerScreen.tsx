@@ -9,12 +9,12 @@ import { useDoor } from "@/hooks/useDoor";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { black, space } from "@/lib/design/tokens";
 import { StaffHeader } from "../staff/StaffHeader";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { Insets } from "../ui/Insets";
 import { Column } from "../ui/Layout";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Sheet } from "../ui/Sheet";
+import { useShortScreen } from "../ui/useShortScreen";
 import { CameraPrompt } from "./CameraPrompt";
 import { CodeEntry } from "./CodeEntry";
 import { Headcount } from "./Headcount";
@@ -36,7 +36,7 @@ export function ScannerScreen() {
   const { verdict } = door;
   const mustDecide = verdict?.kind === "undecided";
   // On a short screen, the header gives up a row so that a verdict leaves room to aim.
-  const isCrowded = useScreenRoom().isShort && verdict !== null;
+  const isCrowded = useShortScreen() && verdict !== null;
   const cameraProblem = camera.state === "ready" || camera.state === "paused" ? null : camera.state;
   const asksFirst = cameraProblem === "unasked" && !verdict;
   useStayAwake();

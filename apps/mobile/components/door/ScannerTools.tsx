@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Layout";
+import { useLargeText } from "../ui/useLargeText";
 
 interface Props {
   /** Without a camera there is no torch, and the code's field is on the screen already. */
@@ -16,7 +16,7 @@ interface Props {
 export function ScannerTools({ hasCamera, torch, onTorch, onType }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { hasLargeText } = useScreenRoom();
+  const largeText = useLargeText();
   const typeCode = { label: t("door.typeCode"), onPress: onType };
 
   return (
@@ -35,8 +35,8 @@ export function ScannerTools({ hasCamera, torch, onTorch, onType }: Props) {
         label={t("door.guestList")}
         onPress={() => router.push("/staff/guests")}
       />
-      {hasCamera && hasLargeText && <IconButton icon="keypad" {...typeCode} />}
-      {hasCamera && !hasLargeText && <Button fill variant="secondary" {...typeCode} />}
+      {hasCamera && largeText && <IconButton icon="keypad" {...typeCode} />}
+      {hasCamera && !largeText && <Button fill variant="secondary" {...typeCode} />}
     </Row>
   );
 }

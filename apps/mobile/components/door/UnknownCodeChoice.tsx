@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { Door } from "@/hooks/useDoor";
+import { COMPACT_TEXT_SCALE } from "@/lib/design/tokens";
 import type { Verdict } from "@/lib/verdict";
-import { COMPACT_TEXT_SCALE } from "../staff/useScreenRoom";
-import { WrappingButtons } from "../staff/WrappingButtons";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Text } from "../ui/Text";
 
 export function UnknownCodeChoice({ verdict, door }: { verdict: Verdict; door: Door }) {
@@ -13,14 +13,14 @@ export function UnknownCodeChoice({ verdict, door }: { verdict: Verdict; door: D
       <Text ink="copy" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
         {t("door.unknownAdvice")}
       </Text>
-      <WrappingButtons>
+      <ButtonRow>
         <Button
           variant="destructive"
           label={t("door.turnAway")}
           onPress={() => door.takeBack(verdict)}
         />
         <Button label={t("door.letIn")} onPress={() => door.letIn(verdict)} />
-      </WrappingButtons>
+      </ButtonRow>
     </>
   );
 }

@@ -5,14 +5,14 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
-import { colors, space } from "@/lib/design/tokens";
+import { colors, COMPACT_TEXT_SCALE, space } from "@/lib/design/tokens";
 import type { Verdict } from "@/lib/verdict";
-import { COMPACT_TEXT_SCALE, useScreenRoom } from "../staff/useScreenRoom";
 import { Card } from "../ui/Card";
 import { Icon, type IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Text, type Ink } from "../ui/Text";
+import { useShortScreen } from "../ui/useShortScreen";
 import { PartyActions } from "./PartyActions";
 import { UnknownCodeChoice } from "./UnknownCodeChoice";
 import { verdictLook } from "./verdictLook";
@@ -24,7 +24,7 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
     bookings.find(({ id }) => id === verdict.party?.bookingId),
   );
   const pending = useIsPending(({ id }) => verdict.ids.includes(id));
-  const { isShort } = useScreenRoom();
+  const isShort = useShortScreen();
   const { tone, icon, text } = verdictLook(verdict, t);
   const lastEntry = verdict.kind === "already_entered" ? booking?.admissions.at(-1) : undefined;
 

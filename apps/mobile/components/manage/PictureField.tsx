@@ -13,13 +13,13 @@ import { useRequest } from "@/hooks/useRequest";
 import { radii } from "@/lib/design/tokens";
 import { pickPicture, type PictureUse } from "@/lib/device/pickPicture";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Picture } from "../ui/Picture";
 import { Text } from "../ui/Text";
-import { ButtonRow } from "./ButtonRow";
 import { PictureLinkSheet } from "./PictureLinkSheet";
 
 /** Tells the form, so that it is not saved without a picture that is on its way. */

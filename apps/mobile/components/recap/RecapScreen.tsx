@@ -16,7 +16,6 @@ import { useStayAwake } from "@/hooks/useStayAwake";
 import { useTableAlerts } from "@/hooks/useTableAlerts";
 import { nightBookings, nightNotes } from "@/lib/firebase/queries/night";
 import { StaffHeader } from "../staff/StaffHeader";
-import { useScreenRoom } from "../staff/useScreenRoom";
 import { EmptyState } from "../ui/EmptyState";
 import { Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
@@ -25,6 +24,7 @@ import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
 import { Segmented } from "../ui/Segmented";
+import { useLargeText } from "../ui/useLargeText";
 import { OldestCallBar } from "./OldestCallBar";
 import { OwnTablesSheet } from "./OwnTablesSheet";
 import { FreeTableTile, TableTile } from "./TableTile";
@@ -45,7 +45,7 @@ export function RecapScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>("room");
   const [typed, setTyped] = useState("");
   const [picking, setPicking] = useState(false);
-  const { hasLargeText } = useScreenRoom();
+  const largeText = useLargeText();
 
   const isOwn = ({ tableId }: { tableId: string }) => ownIds.includes(tableId);
   const watched = ownIds.length > 0 ? bookings.filter(isOwn) : bookings;
@@ -85,7 +85,7 @@ export function RecapScreen() {
           <IconButton icon="star" variant={ownIds.length > 0 ? "accent" : "plain"} {...pick} />
         }
       />
-      {!hasLargeText && finders}
+      {!largeText && finders}
     </>
   );
 
@@ -98,8 +98,8 @@ export function RecapScreen() {
     >
       <List
         items={shown}
-        header={hasLargeText ? finders : null}
-        minItemWidth={hasLargeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH}
+        header={largeText ? finders : null}
+        minItemWidth={largeText ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH}
         getItemType={({ booking }) => (booking ? "booked" : "free")}
         renderItem={({ id, label, booking }) =>
           booking ? (

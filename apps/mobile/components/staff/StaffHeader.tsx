@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useNight, useWorkingNight } from "@/hooks/useStaff";
+import { COMPACT_TEXT_SCALE } from "@/lib/design/tokens";
 import { SyncButton } from "../sync/SyncButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { ShiftWarning } from "./ShiftWarning";
-import { COMPACT_TEXT_SCALE } from "./useScreenRoom";
 
 interface Props {
   action?: ReactNode;

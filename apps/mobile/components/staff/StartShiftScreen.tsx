@@ -26,9 +26,9 @@ import { Section } from "../ui/Section";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Tag } from "../ui/Tag";
+import { useLargeText } from "../ui/useLargeText";
 import { AccountRows } from "./AccountRows";
 import { ROLE_ICONS } from "./roleIcons";
-import { useScreenRoom } from "./useScreenRoom";
 import { WorkplaceHeader } from "./WorkplaceHeader";
 
 export function StartShiftScreen() {
@@ -48,7 +48,7 @@ export function StartShiftScreen() {
   });
   const [picked, setPicked] = useState<{ eventId?: string; role?: StaffRole }>({});
   const [choosingEvent, setChoosingEvent] = useState(false);
-  const { hasLargeText } = useScreenRoom();
+  const largeText = useLargeText();
 
   const { open, suggested } = shiftChoices(events, now);
   const event = open.find(({ id }) => id === picked.eventId) ?? suggested;
@@ -67,10 +67,10 @@ export function StartShiftScreen() {
     const onNow = isRunning(listed, now) && t("events.onNow");
     return {
       title: listed.title,
-      detail: compact([hasLargeText && onNow, time.day(listed.startsAt), time.hours(listed)]).join(
+      detail: compact([largeText && onNow, time.day(listed.startsAt), time.hours(listed)]).join(
         " · ",
       ),
-      trailing: !hasLargeText && !!onNow && <Tag tone="good" label={onNow} />,
+      trailing: !largeText && !!onNow && <Tag tone="good" label={onNow} />,
     };
   };
 
@@ -97,7 +97,7 @@ export function StartShiftScreen() {
             </Section>
             <Section label={t("shift.role")}>
               <Column role="radiogroup" gap="sm">
-                {chunk(roles, hasLargeText ? 2 : 4).map((line) => (
+                {chunk(roles, largeText ? 2 : 4).map((line) => (
                   <Row key={line.join()} align="stretch">
                     {line.map((offered) => (
                       <OptionTile

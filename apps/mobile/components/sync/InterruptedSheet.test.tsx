@@ -44,6 +44,7 @@ test("a scan whose verdict was never seen can be taken back", async () => {
     eventId: "event",
     code: "ABCDEFGHJKMNPQRSTVWXYZ",
   });
+  expect(screen.queryByLabelText("Close")).toBeNull();
   await tap("No, I’ll scan again");
   expect(sent()).toMatchObject([{ id }, { type: "undoEntry", entryId: id }]);
 });

@@ -34,7 +34,7 @@ export function InterruptedSheet() {
   return (
     <Sheet
       title={t("sync.interrupted.title")}
-      onClose={() => void (isScan ? takeBack() : keep())}
+      onClose={isScan ? undefined : () => void keep()}
       footer={footer}
     >
       <ActionCard command={command} tableLabel={tableLabel} tone="caution" />

@@ -7,8 +7,8 @@ import { useVenueTime } from "@/hooks/useFormat";
 import { useIsPending } from "@/hooks/useOutbox";
 import { useVenue } from "@/hooks/useVenue";
 import { OrderCard } from "../orders/OrderCard";
-import { WrappingButtons } from "../staff/WrappingButtons";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Callout } from "../ui/Callout";
 
 export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable: boolean }) {
@@ -33,7 +33,7 @@ export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable
       />
       <Callout text={request.error} />
       {(canRepeat || isOpen) && (
-        <WrappingButtons>
+        <ButtonRow>
           {canRepeat && (
             <Button
               variant="secondary"
@@ -51,7 +51,7 @@ export function StaffOrderCard({ order, repeatable }: { order: Order; repeatable
               onPress={() => request.send({ orderId: order.id, from: order.status, to: "served" })}
             />
           )}
-        </WrappingButtons>
+        </ButtonRow>
       )}
     </OrderCard>
   );

@@ -8,9 +8,10 @@ import { newestFirst } from "../orders/orderWords";
 import { SpendCard } from "../service/SpendCard";
 import { BackHeader } from "../ui/BackHeader";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { Screen } from "../ui/Screen";
 import { CallCard } from "./CallCard";
@@ -28,25 +29,23 @@ export function TablePanelScreen({ booking, orders }: Bill) {
   const takesMoney = isLive(booking) || amountDue(booking) > 0;
 
   const footer = takesMoney && (
-    <Row>
+    <ButtonRow>
       {isLive(booking) && (
         <Button
-          fill
           variant="secondary"
           label={t("table.addOrder")}
           onPress={() => router.push(`/staff/table/${id}/order`)}
         />
       )}
       {isSettled ? (
-        <Button fill label={t("table.close.action")} onPress={() => setSheet("close")} />
+        <Button label={t("table.close.action")} onPress={() => setSheet("close")} />
       ) : (
         <Button
-          fill
           label={t("checkout.title")}
           onPress={() => router.push(`/staff/table/${id}/checkout`)}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 
   return (

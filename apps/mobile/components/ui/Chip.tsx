@@ -35,6 +35,7 @@ export function Chip({ chosen, role = "radio", ...props }: Props) {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: "100%",
     paddingHorizontal: space.lg,
     borderRadius: radii.pill,
     borderWidth: 1,

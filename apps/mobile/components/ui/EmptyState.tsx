@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, text, action }: Props) {
       <View style={[styles.disc, { backgroundColor: accent.tint }]}>
         <Icon name={icon} size={34} ink="accent" />
       </View>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.words}>
         <Text role="heading" aria-level={2} variant="section" centred>
           {title}
         </Text>
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.xl,
   },
+  words: { alignSelf: "stretch" },
   disc: {
     width: 80,
     height: 80,

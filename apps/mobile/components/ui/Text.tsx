@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import type { Tone } from "@/lib/design/theme";
-import { colors, typography } from "@/lib/design/tokens";
+import { colors, COMPACT_TEXT_SCALE, typography } from "@/lib/design/tokens";
 
 export type Ink = Tone | "text" | "copy" | "secondary";
 
@@ -23,8 +23,7 @@ export function Text({ variant = "body", ink = "text", color, centred, style, ..
   const face = typography[variant];
   return (
     <NativeText
-      // Headings are large already, and would push the content off a small screen.
-      maxFontSizeMultiplier={face.fontSize > 20 ? 1.3 : 2}
+      maxFontSizeMultiplier={face.fontSize > 20 ? COMPACT_TEXT_SCALE : 2}
       style={[face, { color: color ?? inkColor }, centred && { textAlign: "center" }, style]}
       {...props}
     />

@@ -55,6 +55,8 @@ export const fonts = {
 
 /** How far text that never scrolls may grow, so that it leaves room for what does. */
 export const PINNED_TEXT_SCALE = 1.5;
+/** The same for headings and verdicts, which are large already. */
+export const COMPACT_TEXT_SCALE = 1.3;
 
 const figures: TextStyle = { fontVariant: ["tabular-nums"] };
 

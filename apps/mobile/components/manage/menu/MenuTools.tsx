@@ -6,7 +6,7 @@ import { useApp } from "@/hooks/useApp";
 import { useLanguage, useMoney } from "@/hooks/useFormat";
 import { useShareFile } from "@/hooks/useShareFile";
 import { Button } from "../../ui/Button";
-import { ButtonRow } from "../ButtonRow";
+import { ButtonRow } from "../../ui/ButtonRow";
 
 const LOOK = { variant: "secondary", compact: true } as const;
 
