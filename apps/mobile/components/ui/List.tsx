@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, useRef, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColumn, useEndClearance } from "@/hooks/useColumn";
 import { space } from "@/lib/design/tokens";
@@ -16,7 +16,6 @@ interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType"> {
 }
 
 const HALF_GAP = space.md / 2;
-const DRAW_AHEAD = 250;
 
 /** A screen's scrolling list. Only the rows in view are drawn, and they are recycled. */
 export function List<Item extends { id: string }>({
@@ -34,8 +33,6 @@ export function List<Item extends { id: string }>({
     ? Math.max(1, Math.floor((room + space.md) / (minItemWidth + space.md)))
     : 1;
 
-  // The rows out of view wait until those in view are on screen.
-  const drawDistance = useDeferredValue(DRAW_AHEAD, 0);
   const list = useRef<FlashListRef<Item>>(null);
   const scrolled = useRef(0);
   // A browser gives a covered screen no size, and FlashList would draw every row to fill it.
@@ -54,7 +51,6 @@ export function List<Item extends { id: string }>({
           list.current?.scrollToOffset({ offset: scrolled.current, animated: false })
         }
         data={items}
-        drawDistance={drawDistance}
         numColumns={columns}
         keyExtractor={idOf}
         getItemType={getItemType}
