@@ -19,7 +19,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const largeText = useLargeText();
   const isShort = changeCents !== null && changeCents < 0;
   const change = money.exact(Math.abs(changeCents ?? 0));
-  const isTight = isShort || largeText || change.length > LONGEST_FIGURE;
+  const isTight = shortScreen || largeText || change.length > LONGEST_FIGURE;
   const changeLabel = t(isShort ? "checkout.short" : "checkout.change");
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useDensity } from "@/hooks/useDensity";
 import { useTheme } from "@/hooks/useTheme";
-import { black, colors, radii } from "@/lib/design/tokens";
+import { black, colors, radii, white } from "@/lib/design/tokens";
 import { Fill } from "./Fill";
 import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     alignItems: "center",
     justifyContent: "center",
-    backgroundColor: colors.raised,
+    backgroundColor: white(8),
   },
   overPicture: { backgroundColor: black(65) },
 });

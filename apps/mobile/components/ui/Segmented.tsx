@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
-import { colors, PINNED_TEXT_SCALE, radii, sizes, space } from "@/lib/design/tokens";
+import { colors, COMPACT_TEXT_SCALE, radii, sizes, space } from "@/lib/design/tokens";
 import { Fill } from "./Fill";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -31,7 +31,7 @@ export function Segmented<Value extends string>({ options, value, onChange }: Pr
             <Text
               variant="strongMeta"
               centred
-              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
               color={chosen ? accentFill.text : colors.secondary}
             >
               {option.label}
