@@ -16,9 +16,8 @@ export function Headcount({ stacked }: { stacked?: boolean }) {
   const time = useVenueTime(useVenue().data);
   const { entered, booked } = headcount(useNight((night) => night.bookings));
   const { data, status, updatedAt } = useLive(nightBookings(useWorkingNight().shift));
-  const stale = updatedAt
-    ? t("door.listUpdated", { time: time.time(updatedAt) })
-    : t("door.listMissing");
+  const staleness = () =>
+    updatedAt ? t("door.listUpdated", { time: time.time(updatedAt) }) : t("door.listMissing");
 
   return (
     <View style={!stacked && styles.line}>
@@ -52,7 +51,7 @@ export function Headcount({ stacked }: { stacked?: boolean }) {
         ink={status === "live" ? "copy" : "caution"}
         maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
       >
-        {status === "live" ? t("door.listLive") : stale}
+        {status === "live" ? t("door.listLive") : staleness()}
       </Text>
     </View>
   );

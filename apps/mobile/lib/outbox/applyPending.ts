@@ -1,6 +1,8 @@
+import type { Write } from "@banquette/domain/commands/decision";
 import type { Profile } from "@banquette/domain/model/profile";
 import type { Revised } from "@banquette/domain/model/revision";
-import { decideOnPhone } from "./commands";
+import { shallow } from "zustand/vanilla/shallow";
+import { decideOnPhone, stateFor } from "./commands";
 import type { OutboxEntry } from "./entry";
 import type { Night } from "./night";
 
@@ -30,15 +32,26 @@ export function hasCaughtUp(snapshot: Snapshot, entry: OutboxEntry) {
   });
 }
 
+const lastReplays = new WeakMap<OutboxEntry["command"], { given: unknown[]; writes: Write[] }>();
+
+/** An entry whose table did not change writes the very same objects, so its rows are not redrawn. */
+function replay(night: Night, { command, reply }: OutboxEntry, sender: Profile) {
+  // What the server accepted stands, whatever this phone's older list would say of it.
+  const happened = command.happened || reply !== null;
+  const given = [sender, happened, ...Object.values(stateFor(night, command))];
+  const last = lastReplays.get(command);
+  if (last?.given.every((part, index) => shallow(part, given[index]))) return last.writes;
+
+  const { writes } = decideOnPhone(night, { ...command, happened }, sender);
+  lastReplays.set(command, { given, writes });
+  return writes;
+}
+
 function apply(night: Night, entry: OutboxEntry, sender: Profile): Night {
   if (entry.reply?.ok === false) return night;
-  // What the server accepted stands, whatever this phone's older list would say of it.
-  const happened = entry.command.happened || entry.reply !== null;
-  const { writes } = decideOnPhone(night, { ...entry.command, happened }, sender);
-
   let applied = night;
   let isInBooking = false;
-  for (const { collection, id, doc } of writes) {
+  for (const { collection, id, doc } of replay(night, entry, sender)) {
     if ((collection !== "bookings" && collection !== "orders") || !doc) continue;
     const docs: Night[Tracked][number][] = applied[collection];
     const current = docs.find((other) => other.id === id);

@@ -71,7 +71,7 @@ export type OutboxCommand = {
 }[OutboxType];
 
 type PhoneHandler = CommandDefinition<z.ZodType<object>, unknown> & {
-  read(night: Night, command: object): unknown;
+  read(night: Night, command: object): Record<string, unknown>;
 };
 const handlers: Record<OutboxType, PhoneHandler> = outboxCommands;
 
@@ -82,11 +82,15 @@ export const outboxCommandSchema = z.union(
   ),
 ) as z.ZodType as z.ZodType<OutboxCommand>;
 
+/** The part of the night that a command's rule goes by. */
+export const stateFor = (night: Night, command: OutboxCommand) =>
+  handlers[command.type].read(night, command);
+
 export function decideOnPhone(
   night: Night,
   command: OutboxCommand,
   sender: RuleContext["sender"],
 ): Decision {
-  const handler = handlers[command.type];
-  return handler.rule(handler.read(night, command), command, { sender, now: command.madeAt });
+  const context = { sender, now: command.madeAt };
+  return handlers[command.type].rule(stateFor(night, command), command, context);
 }
