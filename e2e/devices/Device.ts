@@ -50,7 +50,11 @@ export class Device {
   storage = () => this.page.evaluate(() => JSON.stringify(localStorage));
 
   async untilStored(...texts: string[]) {
-    for (const text of texts) await expect.poll(this.storage).toContain(text);
+    await this.page.waitForFunction(
+      (all) => all.every((text) => JSON.stringify(localStorage).includes(text)),
+      texts,
+      { polling: 250 },
+    );
   }
 
   /** The server carries the command out, and its answer never arrives. */
