@@ -1,7 +1,7 @@
 import type { Write } from "@banquette/domain/commands/decision";
 import type { Profile } from "@banquette/domain/model/profile";
 import type { Revised } from "@banquette/domain/model/revision";
-import { shallow } from "zustand/vanilla/shallow";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { decideOnPhone, stateFor } from "./commands";
 import type { OutboxEntry } from "./entry";
 import type { Night } from "./night";
@@ -38,9 +38,9 @@ const lastReplays = new WeakMap<OutboxEntry["command"], { given: unknown[]; writ
 function replay(night: Night, { command, reply }: OutboxEntry, sender: Profile) {
   // What the server accepted stands, whatever this phone's older list would say of it.
   const happened = command.happened || reply !== null;
-  const given = [sender, happened, ...Object.values(stateFor(night, command))];
+  const given = [sender, happened, stateFor(night, command)];
   const last = lastReplays.get(command);
-  if (last?.given.every((part, index) => shallow(part, given[index]))) return last.writes;
+  if (last && isEqual(last.given, given)) return last.writes;
 
   const { writes } = decideOnPhone(night, { ...command, happened }, sender);
   lastReplays.set(command, { given, writes });

@@ -71,7 +71,7 @@ export type OutboxCommand = {
 }[OutboxType];
 
 type PhoneHandler = CommandDefinition<z.ZodType<object>, unknown> & {
-  read(night: Night, command: object): Record<string, unknown>;
+  read(night: Night, command: object): unknown;
 };
 const handlers: Record<OutboxType, PhoneHandler> = outboxCommands;
 
