@@ -15,7 +15,7 @@ import { chromiumLaunchOptions } from "../../scripts/chromium";
 // These check what `npm run build` made, with no apps/mobile/.env.
 
 /** In bytes. Lower one when its bundle shrinks. */
-const ACHIEVED = { webStart: 837_000, web: 1_359_000, ios: 7_627_000, android: 7_815_000 };
+const ACHIEVED = { webStart: 832_000, web: 1_359_000, ios: 7_154_000, android: 7_347_000 };
 
 test.each(Object.entries(ACHIEVED))(
   "the %s bundle stays within 5% of its size",
