@@ -49,9 +49,14 @@ export class Reader {
     return docs.map((snapshot) => decode(collection, snapshot));
   }
 
-  /** For limits. It stays outside any transaction, so that it runs beside the other reads. */
-  async count<Name extends CollectionName>(collection: Name, filters: Filter<Name>[]) {
-    const counted = await this.query(collection, filters).count().get();
+  /** For limits. One that is not `locked` stays outside the transaction, as `getUnlocked` does. */
+  async count<Name extends CollectionName>(
+    collection: Name,
+    filters: Filter<Name>[],
+    { locked = true } = {},
+  ) {
+    const query = this.query(collection, filters).count();
+    const counted = await (locked && this.transaction ? this.transaction.get(query) : query.get());
     return counted.data().count;
   }
 

@@ -9,10 +9,14 @@ import { readLocks } from "./reads";
 async function upcomingAtMost(reader: Reader, guestId: string, now: number) {
   const { atMost = 0 } = (await reader.getUnlocked("bookingCounts", guestId)) ?? {};
   if (atMost < LIMITS.upcomingBookingsPerGuest) return atMost;
-  return reader.count("guestLocks", [
-    ["guestId", "==", guestId],
-    ["endsAt", ">", new Date(now)],
-  ]);
+  return reader.count(
+    "guestLocks",
+    [
+      ["guestId", "==", guestId],
+      ["endsAt", ">", new Date(now)],
+    ],
+    { locked: false },
+  );
 }
 
 export const bookTableHandler = handle(bookTable, {
