@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { useTheme } from "@/hooks/useTheme";
-import { colors, radii, space } from "@/lib/design/tokens";
+import { colors, PINNED_TEXT_SCALE, radii, space } from "@/lib/design/tokens";
 import { Fill } from "../ui/Fill";
 import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
@@ -42,7 +42,7 @@ export function Ticket({ pass, children, actions }: Props) {
           color={primaryFill.text}
           numberOfLines={3}
           // Any larger, and the code is pushed off a small screen.
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         >
           {event?.title ?? t("bookings.untitled")}
         </Text>

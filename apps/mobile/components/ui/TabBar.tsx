@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useEffect, useState } from "react";
 import { Animated, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useGlide } from "@/hooks/useMotion";
-import { colors, radii, sizes, space, white } from "@/lib/design/tokens";
+import { colors, COMPACT_TEXT_SCALE, radii, sizes, space, white } from "@/lib/design/tokens";
 import { Frost } from "./Frost";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
@@ -47,7 +47,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             style={styles.item}
           >
             {tabBarIcon?.({ focused, color, size: 22 })}
-            <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="tab"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+            >
               {title}
             </Text>
           </Tappable>

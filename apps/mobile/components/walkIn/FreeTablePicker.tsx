@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useFreeTables } from "@/hooks/useFreeTables";
-import { allOf, useLive } from "@/hooks/useLive";
-import { useNight, useWorkingNight } from "@/hooks/useStaff";
-import { nightBookings } from "@/lib/firebase/queries/night";
+import { useNight } from "@/hooks/useStaff";
 import { Callout } from "../ui/Callout";
 import { Chip } from "../ui/Chip";
 import { Row } from "../ui/Layout";
@@ -17,10 +15,8 @@ interface Props {
 export function FreeTablePicker({ partySize, chosenId, onChoose }: Props) {
   const { t } = useTranslation();
   const heldIds = useNight((night) => night.event?.heldTableIds);
-  const { shift } = useWorkingNight();
-  // Until the bookings are known, every table would look free.
-  const load = allOf({ free: useFreeTables(), bookings: useLive(nightBookings(shift)) });
-  const tables = load.data?.free.filter(({ seats }) => seats >= partySize);
+  const load = useFreeTables();
+  const tables = load.data?.filter(({ seats }) => seats >= partySize);
   if (!tables) return <NotLoaded load={load} shape={[56, 56]} />;
   if (tables.length === 0) return <Callout tone="info" text={t("walkIn.noTable")} />;
   return (
