@@ -59,18 +59,31 @@ test("a code for a new address opens an account, then asks for a name and a phon
   ]);
 });
 
-test("Back undoes one step of signing up, and keeps what was typed", async ({ device }) => {
-  const email = `${randomUUID()}@guests.example`;
-  const phone = await device(GuestPhone);
-  await phone.page.goto("/sign-in");
-  await phone.tap("Create an account");
-  await phone.fill({ "Full name": "Noé Fictif", Phone: "+33 6 39 98 00 03", Email: email });
-  await phone.tap("Send the code");
-  await expect(phone.heading("Check your email")).toBeVisible();
+const WAYS_BACK = {
+  "the app's Back": (phone) => phone.tap("Back"),
+  "the browser's Back": (phone) => phone.page.evaluate(() => history.back()),
+};
 
-  await phone.tap("Back");
-  await expect(phone.field("Full name")).toHaveValue("Noé Fictif");
-  await phone.tap("Back");
-  await expect(phone.heading("Welcome")).toBeVisible();
-  await expect(phone.field("Email")).toHaveValue(email);
-});
+for (const [way, goBack] of Object.entries(WAYS_BACK)) {
+  test(`${way} undoes one step of signing up, and keeps what was typed`, async ({ device }) => {
+    const email = `${randomUUID()}@guests.example`;
+    const phone = await device(GuestPhone);
+    await phone.launchAt((await newClub()).venue);
+    await phone.openTab("Profile");
+    await phone.tap("Sign in");
+    await phone.tap("Create an account");
+    await phone.tap("Send the code");
+    await expect(phone.field("Full name")).toBeFocused();
+    await phone.fill({ "Full name": "Noé Fictif", Phone: "+33 6 39 98 00 03", Email: email });
+    await phone.tap("Send the code");
+    await expect(phone.heading("Check your email")).toBeVisible();
+
+    await goBack(phone);
+    await expect(phone.field("Full name")).toHaveValue("Noé Fictif");
+    await goBack(phone);
+    await expect(phone.heading("Welcome")).toBeVisible();
+    await expect(phone.field("Email")).toHaveValue(email);
+    await goBack(phone);
+    await expect(phone.page).toHaveURL("/profile");
+  });
+}

@@ -58,7 +58,8 @@ export function useGuestSignIn() {
       session.request({ ...awaitingCode, type: "redeemCode", email, code, language }),
     changeAddress: () => setAwaitingCode(null),
     switchTo(next: Way) {
-      form.clearErrors();
+      // Also forgets the fields' order, which decides where an error puts the focus.
+      form.reset(form.getValues());
       request.clearError();
       setWay(next);
     },

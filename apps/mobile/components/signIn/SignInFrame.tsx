@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useHeldBack } from "@/hooks/useHeldBack";
 import { BackHeader } from "../ui/BackHeader";
 import { Column } from "../ui/Layout";
 import { Screen } from "../ui/Screen";
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function SignInFrame({ title, text, footer, onBack, children }: Props) {
+  useHeldBack(!!onBack, () => onBack?.());
   return (
     <Screen title={title} header={<BackHeader parent="/" onBack={onBack} />} footer={footer}>
       {/* Each step starts at its top. */}

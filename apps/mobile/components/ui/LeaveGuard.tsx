@@ -1,7 +1,5 @@
-import { useIsFocused, useNavigation, usePathname } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
-import { holdBrowserBack } from "@/lib/device/browserBack";
+import { useHeldBack } from "@/hooks/useHeldBack";
 import { askBeforeClosing } from "@/lib/device/closing";
 import { DiscardSheet } from "./DiscardSheet";
 
@@ -16,9 +14,6 @@ interface Props {
 
 /** Asks before its screen is left with changes. */
 export function LeaveGuard({ dirty, onDiscard, children }: Props) {
-  const navigation = useNavigation();
-  const pathname = usePathname();
-  const focused = useIsFocused();
   const tellOuter = use(OuterGuard);
   const [dirtyInside, setDirtyInside] = useState(false);
   const [attempt, setAttempt] = useState<{ leave: () => void } | null>(null);
@@ -29,13 +24,8 @@ export function LeaveGuard({ dirty, onDiscard, children }: Props) {
     tellOuter?.(changed);
     return () => tellOuter?.(false);
   }, [tellOuter, changed]);
-  usePreventRemove(holds, ({ data }) =>
-    setAttempt({ leave: () => navigation.dispatch(data.action) }),
-  );
+  useHeldBack(holds, (leave) => setAttempt({ leave }));
   useEffect(() => (holds ? askBeforeClosing() : undefined), [holds]);
-  useEffect(() => {
-    if (holds && focused) return holdBrowserBack(pathname, (leave) => setAttempt({ leave }));
-  }, [holds, focused, pathname]);
 
   function discard() {
     attempt?.leave();
