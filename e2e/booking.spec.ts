@@ -129,6 +129,23 @@ test("a link to the tables of a cancelled night offers none", async ({ device })
   await expect(phone.table("T1")).toBeHidden();
 });
 
+test("a fully booked night says so, until a table frees up", async ({ device }) => {
+  const club = await newClub({ event: { startsAt: Date.now() + 7 * DAY } });
+  const [{ guest, booking }] = await Promise.all(
+    Object.values(club.tables).map(({ id }) => club.book({ tableId: id })),
+  );
+  const phone = await device(GuestPhone);
+  await phone.page.goto(`/event/${club.event.id}`);
+  await expect(phone.text("Fully booked")).toBeVisible();
+  await phone.tap("See the plan");
+  await expect(phone.text("Every table is booked.")).toBeVisible();
+
+  await guest.does("cancelBooking", { bookingId: booking.id });
+  await expect(phone.text("Every table is booked.")).toBeHidden();
+  await phone.tap("Back");
+  await expect(phone.button("Book a table")).toBeVisible();
+});
+
 test("on a new device, a link to a booking leads back into its venue", async ({ device }) => {
   const club = await newClub();
   const { guest, booking } = await club.book();

@@ -17,5 +17,6 @@ export function useSeating(event: VenueEvent) {
     .find((booking) => booking.eventId === event.id && isLive(booking));
   const isFree = ({ id }: Table) =>
     !load.data?.bookedIds.has(id) && !event.heldTableIds.includes(id);
-  return { load, ownBooking, isFree };
+  const isFull = !!load.data?.tables.length && !load.data.tables.some(isFree);
+  return { load, ownBooking, isFree, isFull };
 }

@@ -38,7 +38,7 @@ function TablePicker({ event, venue }: EventAtVenue) {
   const time = useVenueTime(venue);
   const planFrame = [useColumn(), { paddingBottom: useEndClearance() }];
   const focused = useIsFocused();
-  const { load, ownBooking, isFree } = useSeating(event);
+  const { load, ownBooking, isFree, isFull } = useSeating(event);
   const { tables, areas = [] } = load.data ?? {};
   const booking = useTableBooking(event, tables);
   const { table: chosen, choose } = booking;
@@ -78,6 +78,7 @@ function TablePicker({ event, venue }: EventAtVenue) {
         maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       >{`${time.day(event.startsAt)} · ${subject}`}</Text>
       <Callout text={!chosen && booking.request.error} />
+      <Callout tone="info" text={isFull && !ownBooking && !chosen && t("plan.full")} />
     </>
   );
 

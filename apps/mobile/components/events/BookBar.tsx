@@ -26,7 +26,7 @@ export function BookBar({ event, onHeight }: Props) {
   const router = useRouter();
   const money = useMoney();
   const { bottom } = useSafeAreaInsets();
-  const { load, ownBooking, isFree } = useSeating(event);
+  const { load, ownBooking, isFree, isFull } = useSeating(event);
   const free = load.data?.tables.filter(isFree);
   const cheapest = free?.length ? Math.min(...free.map((table) => minSpendFor(event, table))) : 0;
 
@@ -67,7 +67,8 @@ export function BookBar({ event, onHeight }: Props) {
             />
           ) : (
             <Button
-              label={t("events.book")}
+              variant={isFull ? "secondary" : "primary"}
+              label={t(isFull ? "events.seePlan" : "events.book")}
               onPress={() => router.push(`/event/${event.id}/tables`)}
             />
           )}

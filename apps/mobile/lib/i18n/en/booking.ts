@@ -1,6 +1,7 @@
 export const booking = {
   plan: {
     title: "Choose a table",
+    full: "Every table is booked. If one frees up, it shows here at once.",
     asList: "Show as a list",
     asPlan: "Show as a plan",
     zoomIn: "Zoom in",

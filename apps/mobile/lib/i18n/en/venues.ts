@@ -30,6 +30,7 @@ export const venues = {
     tablesLeft_one: "{{count}} table left",
     tablesLeft_other: "{{count}} tables left",
     full: "Fully booked",
+    seePlan: "See the plan",
     from: "Minimum from {{amount}}",
     yourTable: "Table {{label}} is yours",
   },

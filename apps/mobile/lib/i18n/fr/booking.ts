@@ -3,6 +3,7 @@ import type * as en from "../en/booking";
 export const booking: typeof en.booking = {
   plan: {
     title: "Choisir une table",
+    full: "Toutes les tables sont réservées. Si l’une se libère, elle apparaît ici aussitôt.",
     asList: "Afficher la liste",
     asPlan: "Afficher le plan",
     zoomIn: "Zoom avant",

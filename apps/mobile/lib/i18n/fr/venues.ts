@@ -41,6 +41,7 @@ export const venues: typeof en.venues = {
     tablesLeft_one: "{{count}} table libre",
     tablesLeft_other: "{{count}} tables libres",
     full: "Complet",
+    seePlan: "Voir le plan",
     from: "Minimum dès {{amount}}",
     yourTable: "La table {{label}} est à vous",
   },
