@@ -43,20 +43,20 @@ export function MenuList({ menu, renderItem }: Props) {
   );
   const emptiness = !firstFilledTab ? "venues.noMenu" : search ? "menu.noMatch" : "menu.none";
 
-  function showTab(next: MenuTab) {
-    setTyped("");
-    setTab(next);
-  }
-
   return (
     <>
       <Column gap="sm" style={[column, { paddingBottom: space.sm }]}>
-        <Segmented
-          options={menuTabSchema.options.map((value) => ({ value, label: t(`menu.tab.${value}`) }))}
-          value={tab}
-          onChange={showTab}
-        />
         <Field kind="search" label={t("menu.search")} value={typed} onChangeText={setTyped} />
+        {!search && (
+          <Segmented
+            options={menuTabSchema.options.map((value) => ({
+              value,
+              label: t(`menu.tab.${value}`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        )}
       </Column>
       <List
         key={tab}
