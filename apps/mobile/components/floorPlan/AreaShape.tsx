@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   built: { backgroundColor: colors.raised },
-  open: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
+  open: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.muted },
   caption: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.xs },
   upright: { transform: [{ rotate: "-90deg" }] },
   label: { flexShrink: 1 },

@@ -14,6 +14,9 @@ const TOPS: Record<TableCategory, string> = {
   carre: "M-21-29H21q8 0 8 8V21q0 8-8 8H-21q-8 0-8-8V-21q0-8 8-8",
 };
 
+/** "Terrace 12" can be drawn larger on two lines. */
+const LAST_SPACE = / (?=\S+$)/;
+
 interface Props {
   table: Pick<Table, "label" | "seats" | "category">;
   look: TableLook;
@@ -28,7 +31,9 @@ export function TableShape({ table, look, size }: Props) {
     // Outlined, since a venue's accent may itself be white.
     chosen: { top: colors.ground, edge: colors.text, text: colors.text },
   }[look];
-  const fontSize = size * Math.min(0.22, 0.75 / table.label.length);
+  const lines = table.label.split(LAST_SPACE);
+  const longest = Math.max(...lines.map(({ length }) => length));
+  const fontSize = size * Math.min(lines.length > 1 ? 0.17 : 0.22, 0.75 / longest);
 
   return (
     <View aria-hidden style={[styles.shape, { width: size, height: size }]}>
@@ -49,10 +54,11 @@ export function TableShape({ table, look, size }: Props) {
           color={text}
           allowFontScaling={false}
           selectable={false}
-          numberOfLines={1}
-          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+          centred
+          numberOfLines={lines.length}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
         >
-          {table.label}
+          {lines.join("\n")}
         </Text>
       )}
     </View>

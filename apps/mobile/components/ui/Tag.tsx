@@ -19,7 +19,7 @@ export function Tag({ label, tone = "neutral", icon }: Props) {
     overPicture: { tint: black(65), text: colors.text },
   }[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: tint }]}>
+    <View style={[styles.tag, tone === "solid" && styles.ringed, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <Text variant="strongMeta" color={text} style={styles.label}>
         {label}
@@ -38,5 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.field,
   },
+  // A cover with no photo can be the same colour.
+  ringed: { boxShadow: `0 0 0 2px ${black(65)}` },
   label: { flexShrink: 1 },
 });

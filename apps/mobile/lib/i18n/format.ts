@@ -22,6 +22,8 @@ export const moneyFormat = memoize((locale: string) => {
   };
 });
 
+const UNBREAKABLE_DASH = "\u00A0–\u2060\u00A0";
+
 const dateFormats = memoize((key: string) => {
   const [locale, timeZone] = key.split(" ");
   const format = (options: Intl.DateTimeFormatOptions) => {
@@ -35,7 +37,7 @@ const dateFormats = memoize((key: string) => {
     day: format({ weekday: "short", day: "numeric", month: "short" }),
     longDay: format({ weekday: "long", day: "numeric", month: "long" }),
     hours: (event: Pick<VenueEvent, "startsAt" | "endsAt">) =>
-      `${time(event.startsAt)} – ${time(event.endsAt)}`,
+      time(event.startsAt) + UNBREAKABLE_DASH + time(event.endsAt),
   };
 });
 
