@@ -10,14 +10,17 @@ import { useVenue } from "./useVenue";
 export function useBillPayments(booking: Booking) {
   const { t } = useTranslation();
   const time = useVenueTime(useVenue().data);
-  const { data = [] } = useLive(billPayments(booking, booking.id));
-  return sortBy(
-    data.filter((payment) => !payment.reversal),
-    ["createdAt"],
-  ).map(({ id, kind, method, amountCents, createdAt, nickname }) => ({
-    id,
-    cents: amountCents,
-    label: `${t(`checkout.kind.${kind}`)} · ${t(`checkout.plain.${method}`)}`,
-    detail: `${time.time(createdAt)} · ${nickname}`,
-  }));
+  const load = useLive(billPayments(booking, booking.id));
+  const standing = load.data?.filter((payment) => !payment.reversal);
+  const data =
+    standing &&
+    sortBy(standing, ["createdAt"]).map(
+      ({ id, kind, method, amountCents, createdAt, nickname }) => ({
+        id,
+        cents: amountCents,
+        label: `${t(`checkout.kind.${kind}`)} · ${t(`checkout.plain.${method}`)}`,
+        detail: `${time.time(createdAt)} · ${nickname}`,
+      }),
+    );
+  return { ...load, data };
 }

@@ -19,7 +19,7 @@ import { ShortfallCard } from "./ShortfallCard";
 export function CheckoutScreen({ booking, orders }: Bill) {
   const { t } = useTranslation();
   const checkout = useCheckout(booking);
-  const payments = useBillPayments(booking);
+  const { data: payments = [] } = useBillPayments(booking);
   const unpaid = sortBy(
     orders.filter((order) => !order.paid),
     ["sequence"],

@@ -19,7 +19,7 @@ interface Content {
   trailing?: ReactNode;
 }
 
-function RowIcon(props: ComponentProps<typeof IconTile>) {
+export function RowIcon(props: ComponentProps<typeof IconTile>) {
   return useLargeText() ? null : <IconTile {...props} />;
 }
 
@@ -40,6 +40,15 @@ function RowContent({ title, detail, icon, tone, trailing }: Content) {
   );
 }
 
+export function LinkRow({ onPress, children }: { onPress: () => unknown; children: ReactNode }) {
+  return (
+    <Tappable label={null} onPress={onPress} style={styles.row}>
+      {children}
+      <Icon name="chevron-forward" size={18} ink="secondary" />
+    </Tappable>
+  );
+}
+
 export function ListRow({ onPress, ...content }: Content & { onPress?: () => unknown }) {
   if (!onPress)
     return (
@@ -48,10 +57,9 @@ export function ListRow({ onPress, ...content }: Content & { onPress?: () => unk
       </View>
     );
   return (
-    <Tappable label={null} onPress={onPress} style={styles.row}>
+    <LinkRow onPress={onPress}>
       <RowContent {...content} />
-      <Icon name="chevron-forward" size={18} ink="secondary" />
-    </Tappable>
+    </LinkRow>
   );
 }
 

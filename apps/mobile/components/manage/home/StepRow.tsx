@@ -1,15 +1,10 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { SetupStep } from "@/hooks/useSetupSteps";
-import { sizes, space } from "@/lib/design/tokens";
-import { Icon } from "../../ui/Icon";
-import { IconTile } from "../../ui/IconTile";
 import { Column } from "../../ui/Layout";
+import { LinkRow, RowIcon } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
-import { Tappable } from "../../ui/Tappable";
 import { Text } from "../../ui/Text";
-import { useLargeText } from "../../ui/useLargeText";
 import { TitleRow } from "../TitleRow";
 
 const ICONS = {
@@ -25,12 +20,11 @@ const TONES = { done: "good", needed: "caution", optional: "neutral" } as const;
 export function StepRow({ step, guided }: { step: SetupStep; guided: boolean }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const largeText = useLargeText();
   const { id, state, summary } = step;
   const isDone = state === "done";
   return (
-    <Tappable label={null} onPress={() => router.push(`/manage/${id}`)} style={styles.row}>
-      {!largeText && <IconTile icon={ICONS[id]} />}
+    <LinkRow onPress={() => router.push(`/manage/${id}`)}>
+      <RowIcon icon={ICONS[id]} />
       <Column fill>
         <TitleRow title={t(`manage.${id}.title`)}>
           {guided && <Tag tone={TONES[state]} label={t(`manage.state.${state}`)} />}
@@ -39,18 +33,6 @@ export function StepRow({ step, guided }: { step: SetupStep; guided: boolean }) 
           {isDone ? summary : t(`manage.${id}.todo`)}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={18} ink="secondary" />
-    </Tappable>
+    </LinkRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.control,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-  },
-});

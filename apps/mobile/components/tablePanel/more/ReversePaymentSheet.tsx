@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCommand } from "@/hooks/useCommand";
 import { useMoney } from "@/hooks/useFormat";
-import { useLive } from "@/hooks/useLive";
-import { billPayments } from "@/lib/firebase/queries/night";
 import { ChoiceRow, ListRow, RowGroup } from "../../ui/ListRow";
 import { NotLoaded } from "../../ui/NotLoaded";
 import { ReasonSheet } from "./ReasonSheet";
@@ -15,7 +13,6 @@ export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const request = useCommand(reversePayment, onClose);
-  const load = useLive(billPayments(booking, booking.id));
   const payments = useBillPayments(booking);
   const [paymentId, setPaymentId] = useState<string>();
   return (
@@ -30,10 +27,10 @@ export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
       }
       onClose={onClose}
     >
-      {load.data ? (
+      {payments.data ? (
         <RowGroup>
-          {payments.length === 0 && <ListRow title={t("table.reverse.none")} />}
-          {payments.map(({ id, cents, label, detail }) => (
+          {payments.data.length === 0 && <ListRow title={t("table.reverse.none")} />}
+          {payments.data.map(({ id, cents, label, detail }) => (
             <ChoiceRow
               key={id}
               role="radio"
@@ -45,7 +42,7 @@ export function ReversePaymentSheet({ booking, onClose }: TableSheetProps) {
           ))}
         </RowGroup>
       ) : (
-        <NotLoaded load={load} shape={[72]} />
+        <NotLoaded load={payments} shape={[72]} />
       )}
     </ReasonSheet>
   );
