@@ -26,6 +26,7 @@ async function setUp() {
 
 const edit = (item, fields) => ({ changes: [changeOf(item, { ...item, ...fields })] });
 const add = (fields) => ({ changes: [changeOf(undefined, fields)] });
+const fileOf = (count) => ["name,price", ...range(count).map((n) => `Bottle ${n},90`)].join("\n");
 
 test("importing again updates rather than doubles, and the price that a waiter quoted holds", async () => {
   const { club, manager, importOf, centralBar, rose } = await setUp();
@@ -152,11 +153,21 @@ test("only the venue's own manager changes its menu", async () => {
 
 test("a menu takes 2,000 items in one import, and no more", async () => {
   const { club, manager, importOf, lager } = await setUp();
-  const fileOf = (count) => ["name,price", ...range(count).map((n) => `Bottle ${n},90`)].join("\n");
 
   const tooMany = await manager.send("saveMenuItems", await importOf(fileOf(1_998)));
   expect(tooMany).toEqual({ ok: false, reason: "too_many_items" });
   await manager.does("saveMenuItems", await importOf(fileOf(1_997)));
   expect(await club.all("menuItems")).toHaveLength(2_000);
   expect(await manager.send("saveMenuItems", add({ ...lager, name: "Ale" }))).toEqual(tooMany);
+});
+
+test("of two managers who add the menu's last item at once, one is refused", async () => {
+  const { manager, colleague, importOf, lager, champagne } = await setUp();
+  await manager.does("saveMenuItems", await importOf(fileOf(1_996)));
+
+  const replies = await Promise.all([
+    manager.send("saveMenuItems", add({ ...lager, name: "Ale" })),
+    colleague.send("saveMenuItems", add({ ...champagne, name: "Magnum" })),
+  ]);
+  expect(replies.filter(({ ok }) => !ok)).toEqual([{ ok: false, reason: "too_many_items" }]);
 });
