@@ -2,6 +2,8 @@ import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, openSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
+import { attempt } from "es-toolkit";
+import pidtree from "pidtree";
 import { SetupError, type OnExit } from "./lifecycle";
 import { local } from "./paths";
 
@@ -32,9 +34,12 @@ export async function startService({ name, command, cwd, env, isReady }: Service
   const isRunning = () => child.exitCode === null && child.signalCode === null;
 
   onExit(async () => {
+    if (!isRunning() || !child.pid) return;
+    // The Firebase CLI gives up on an emulator that is slow to stop, which would keep its port.
+    const family = await pidtree(child.pid, { root: true });
     child.kill("SIGINT");
     await Promise.race([exited, sleep(STOP_TIMEOUT)]);
-    if (isRunning() && child.pid) process.kill(-child.pid, "SIGKILL");
+    for (const pid of family) attempt(() => process.kill(pid, "SIGKILL"));
   });
 
   const deadline = Date.now() + START_TIMEOUT;

@@ -24,11 +24,11 @@ test.each(Object.entries(ACHIEVED))(
   },
 );
 
-test("the functions install and load outside the repository", async () => {
+test("the functions install from their own lockfile, and load outside the repository", async () => {
   const cwd = await mkdtemp(path.join(tmpdir(), "banquette-functions-"));
   onTestFinished(() => rm(cwd, { recursive: true }));
   await cp("functions/dist", cwd, { recursive: true });
-  await execa("npm", ["install", "--prefer-offline", "--ignore-scripts", `--prefix=${cwd}`], {
+  await execa("npm", ["ci", "--prefer-offline", "--ignore-scripts", `--prefix=${cwd}`], {
     cwd,
   });
 
