@@ -5,6 +5,8 @@ export default defineConfig({
   resolve: { alias: { "@": path.join(import.meta.dirname, "apps/mobile") } },
   test: {
     silent: "passed-only",
+    // Even on two cores, since server tests mostly wait for the emulators.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first: it opens a page without building a browser window around it.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Playwright drives the Chromium that is installed, and downloads none of its own. */
 export function chromiumLaunchOptions() {

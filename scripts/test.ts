@@ -1,8 +1,14 @@
 import { startBackend } from "@banquette/dev/stack/backend";
-import { runScript, SetupError, type OnExit } from "@banquette/dev/stack/lifecycle";
-import { once } from "es-toolkit";
+import { createTeardown, runScript, SetupError, type OnExit } from "@banquette/dev/stack/lifecycle";
+import { range } from "es-toolkit";
 import { execa } from "execa";
 import { serveApp } from "./serveApp";
+
+/**
+ * The Firestore emulator never drops a closed browser's listeners, and each one slows every later
+ * write. So the browser tests run in parts, each on fresh emulators.
+ */
+const E2E_SHARDS = 3;
 
 async function run(program: string, ...args: string[]) {
   const { failed } = await execa(program, args, {
@@ -16,17 +22,27 @@ async function run(program: string, ...args: string[]) {
 /** `npm test` runs every suite. `npm test -- SUITE ARGS…` runs one, and passes the rest on. */
 async function test(onExit: OnExit) {
   const [only, ...args] = process.argv.slice(2);
-  const backend = once(() => startBackend({}, onExit));
+  const backend = createTeardown();
+  onExit(backend.run);
+  async function freshBackend() {
+    await backend.run();
+    await startBackend({}, backend.add);
+  }
+
   const suites: Record<string, () => Promise<void>> = {
     domain: () => run("vitest", "run", "--project=domain", ...args),
     app: () => run("jest", "--config=apps/mobile/jest.config.js", ...args),
     async server() {
-      await backend();
+      await freshBackend();
       await run("vitest", "run", "--project=server", ...args);
     },
     async e2e() {
-      await Promise.all([backend(), serveApp(onExit)]);
-      await run("playwright", "test", ...args);
+      await serveApp(onExit);
+      const shards = range(E2E_SHARDS).map((index) => [`--shard=${index + 1}/${E2E_SHARDS}`]);
+      for (const selection of args.length > 0 ? [args] : shards) {
+        await freshBackend();
+        await run("playwright", "test", ...selection);
+      }
     },
   };
 

@@ -22,4 +22,8 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 };
+module.exports = {
+  projects: [project("ios"), project("android")],
+  maxWorkers: "100%",
+  testTimeout: 120_000,
+};
