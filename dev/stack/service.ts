@@ -34,12 +34,13 @@ export async function startService({ name, command, cwd, env, isReady }: Service
   const isRunning = () => child.exitCode === null && child.signalCode === null;
 
   onExit(async () => {
-    if (!isRunning() || !child.pid) return;
+    const { pid } = child;
+    if (!isRunning() || !pid) return;
     // The Firebase CLI gives up on an emulator that is slow to stop, which would keep its port.
-    const family = await pidtree(child.pid, { root: true });
+    const descendants = await pidtree(pid).catch(() => []);
     child.kill("SIGINT");
     await Promise.race([exited, sleep(STOP_TIMEOUT)]);
-    for (const pid of family) attempt(() => process.kill(pid, "SIGKILL"));
+    for (const id of [-pid, ...descendants]) attempt(() => process.kill(id, "SIGKILL"));
   });
 
   const deadline = Date.now() + START_TIMEOUT;
