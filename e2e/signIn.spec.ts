@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { readInbox } from "@banquette/dev/inbox";
 import { GuestPhone } from "./devices/GuestPhone";
 import { expect, newClub, test } from "./fixtures";
 
@@ -17,6 +18,7 @@ test("a wrong password shows inline, and an emailed code resets it", async ({ de
   await expect(phone.text("Those details don’t match an account.")).toBeVisible();
   await phone.tap("Forgot password?");
   await expect(phone.field("Email")).toHaveValue(email);
+  await expect(phone.field("New password")).toBeEmpty();
   await phone.field("New password").fill("short");
   await phone.tap("Send the code");
   await expect(phone.page.getByRole("alert")).toHaveText("Use at least 8 characters.");
@@ -57,6 +59,26 @@ test("a code for a new address opens an account, then asks for a name and a phon
   expect(await club.all("bookings")).toMatchObject([
     { tableLabel: "V1", guestPhone: "+33 6 39 98 00 03" },
   ]);
+});
+
+test("a new code can be sent, even after going back while the first was on its way", async ({
+  device,
+}) => {
+  const email = `${randomUUID()}@guests.example`;
+  const phone = await device(GuestPhone);
+  await phone.page.goto("/sign-in");
+  await phone.tap("Email me a code");
+  await phone.field("Email").fill(email);
+  await phone.page.route("**/signIn", async (route, request) => {
+    if (request.postData()?.includes("requestCode") && (await phone.field("Email").isVisible()))
+      await phone.tap("Back");
+    await route.fallback();
+  });
+  await phone.tap("Send the code");
+
+  await phone.tap("Send a new code");
+  await expect(phone.text("A new code is on its way.")).toBeVisible();
+  expect((await readInbox()).filter(({ to }) => to.includes(email))).toHaveLength(2);
 });
 
 const WAYS_BACK = {

@@ -40,10 +40,11 @@ export function useGuestSignIn() {
     password: "",
   });
 
+  const sendCode = (email: string) => session.request({ type: "requestCode", email, language });
   const request = useRequest(async (credentials: Credentials) => {
     const { email, password = "" } = credentials;
     if (way === "password") return session.signInWithPassword(email, password);
-    const result = await session.request({ type: "requestCode", email, language });
+    const result = await sendCode(email);
     if (result.ok) setAwaitingCode(credentials);
     return result;
   });
@@ -54,12 +55,14 @@ export function useGuestSignIn() {
     request,
     awaitingCode,
     submit: form.handleSubmit((credentials) => request.send(credentials)),
+    sendCode,
     redeem: (email: string, code: string) =>
       session.request({ ...awaitingCode, type: "redeemCode", email, code, language }),
     changeAddress: () => setAwaitingCode(null),
     switchTo(next: Way) {
-      // Also forgets the fields' order, which decides where an error puts the focus.
-      form.reset(form.getValues());
+      // A mistyped password must not become the new one. Resetting also forgets the fields' order,
+      // which decides where an error puts the focus.
+      form.reset({ ...form.getValues(), password: "" });
       request.clearError();
       setWay(next);
     },

@@ -18,14 +18,14 @@ export function CodeStep({ flow, email }: { flow: GuestSignIn; email: string }) 
   const { t } = useTranslation();
   const form = useZodForm(codeForm, { code: "" });
   const redeem = useRequest(flow.redeem);
+  const sendAgain = useRequest(flow.sendCode);
   const [resent, setResent] = useState(false);
   const submit = () => void form.handleSubmit(({ code }) => redeem.send(email, code))();
 
   async function resend() {
     setResent(false);
     redeem.clearError();
-    await flow.submit();
-    setResent(true);
+    setResent(!!(await sendAgain.send(email))?.ok);
   }
 
   return (
@@ -43,14 +43,14 @@ export function CodeStep({ flow, email }: { flow: GuestSignIn; email: string }) 
         autoFocus
         onSubmitEditing={submit}
       />
-      <Callout text={flow.request.error} />
-      <Callout tone="good" text={resent && !flow.request.error && t("signIn.check.resent")} />
+      <Callout text={sendAgain.error} />
+      <Callout tone="good" text={resent && t("signIn.check.resent")} />
       <Row justify="center" wrap>
         <Button
           compact
           variant="text"
           label={t("signIn.check.resend")}
-          busy={flow.request.sending}
+          busy={sendAgain.sending}
           onPress={resend}
         />
         <Button
