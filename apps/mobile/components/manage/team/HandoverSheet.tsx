@@ -13,7 +13,7 @@ export interface Handover {
   password: string;
 }
 
-/** The one showing of a password: the server keeps only its hash. */
+/** The one showing of a password, so only its button closes it. */
 export function HandoverSheet({
   displayName,
   login,
@@ -28,7 +28,6 @@ export function HandoverSheet({
   return (
     <Sheet
       title={t("team.handover.title", { name: displayName })}
-      onClose={onClose}
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
       <Card>

@@ -38,7 +38,7 @@ export function ResetPasswordSheet({ member: { id: userId, displayName }, login,
   return (
     <ActionSheet
       title={t("team.reset.action")}
-      dirty={formState.isDirty}
+      dirty={formState.isDirty || request.sending}
       confirmLabel={t("team.reset.action")}
       request={request}
       onConfirm={reset}
