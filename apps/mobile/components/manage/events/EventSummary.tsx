@@ -2,6 +2,7 @@ import type { Booking } from "@banquette/domain/model/booking";
 import { sumBy } from "es-toolkit/math/sumBy";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTables } from "@/hooks/useEvents";
 import { useVenueTime } from "@/hooks/useFormat";
 import { space } from "@/lib/design/tokens";
 import type { EventAtVenue } from "../../events/WithEvent";
@@ -22,6 +23,7 @@ export function EventSummary({ event, venue, bookings, now }: Props) {
   const { t } = useTranslation();
   const time = useVenueTime(venue);
   const kept = bookings?.filter(({ status }) => status !== "cancelled");
+  const held = useTables(venue.id).data?.filter(({ id }) => event.heldTableIds.includes(id));
   return (
     <Card>
       <Picture
@@ -46,7 +48,7 @@ export function EventSummary({ event, venue, bookings, now }: Props) {
           label={t("programme.expected")}
           value={kept ? sumBy(kept, ({ partySize }) => partySize) : "–"}
         />
-        <Fact snug label={t("programme.held")} value={event.heldTableIds.length} />
+        <Fact snug label={t("programme.held")} value={held?.length ?? "–"} />
       </Row>
     </Card>
   );

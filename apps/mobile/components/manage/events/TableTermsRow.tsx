@@ -1,3 +1,4 @@
+import { minSpendFor } from "@banquette/domain/booking/bookTable";
 import type { VenueEvent } from "@banquette/domain/model/event";
 import type { Table } from "@banquette/domain/model/floor";
 import { termsOf } from "@banquette/domain/setup/events/editEventTables";
@@ -30,7 +31,7 @@ export function TableTermsRow({
   const money = useMoney();
   const minimumOf = useMinimumWords();
   const { held, minSpendCents } = termsOf(event, table.id);
-  const cents = minSpendCents ?? table.minSpendCents;
+  const cents = minSpendFor(event, table);
   const usually =
     table.minSpendCents > 0
       ? t("eventTables.usually", { amount: money.short(table.minSpendCents) })
