@@ -13,10 +13,13 @@ export function PassFacts({ pass: { booking, event, venue } }: { pass: Pass }) {
   const { entriesCount: arrived, partySize } = booking;
   return (
     <Column gap="lg">
-      {event && venue && (
+      {event && (
         <FactPair>
           <Fact label={t("bookings.date")} value={time.day(event.startsAt)} />
-          <Fact label={t("bookings.hours")} value={time.hours(event)} />
+          <Fact
+            label={t(venue ? "bookings.hours" : "bookings.ownHours")}
+            value={time.hours(event)}
+          />
         </FactPair>
       )}
       <FactPair>

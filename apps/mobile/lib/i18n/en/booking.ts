@@ -63,6 +63,7 @@ export const booking = {
     },
     date: "Date",
     hours: "Hours",
+    ownHours: "Your time",
     table: "Table",
     request: "Request",
     people_one: "{{count}} person",

@@ -68,6 +68,7 @@ export const booking: typeof en.booking = {
     },
     date: "Date",
     hours: "Horaires",
+    ownHours: "À votre heure",
     table: "Table",
     request: "Demande",
     people_one: "{{count}} personne",
