@@ -72,6 +72,10 @@ test("acceptance 3: of two guests who confirm at once, one is told “Table just
   expect(await club.all("bookings")).toHaveLength(1);
   await loser.table("T2").click();
   await expect(loser.field("Special request (optional)")).toHaveValue("near the DJ");
+  await loser.tap("Close");
+  await loser.tap("Back");
+  await loser.tap("Discard");
+  await expect(loser.button("Book a table")).toBeVisible();
 });
 
 test("a guest cancels before the cutoff, and cannot after it", async ({ device }) => {
@@ -158,4 +162,18 @@ test("on a new device, a link to a booking leads back into its venue", async ({ 
   await phone.tap("Back");
   await expect(phone.heading("My bookings")).toBeVisible();
   await expect(phone.button(`${club.venue.name}: change venue`)).toBeVisible();
+});
+
+test("on a new device, a hidden venue's pass keeps its code and its hours", async ({ device }) => {
+  const club = await newClub();
+  const { guest, booking } = await club.book();
+  await club.put("venues", { ...club.venue, active: false });
+  const phone = await device(GuestPhone, { timezoneId: "UTC" });
+  await phone.page.goto(`/booking/${booking.id}`);
+  await phone.tap("Sign in");
+  await phone.enterPassword(await guest.createLogin());
+
+  await expect(phone.qr()).toBeVisible();
+  await expect(phone.text("Your time")).toBeVisible();
+  await expect(phone.text(new Date(club.event.startsAt).toISOString().slice(11, 16))).toBeVisible();
 });

@@ -115,6 +115,9 @@ test("pasted rows are imported only once every problem is fixed", async ({ devic
   await phone.inspect("menu-import-problems");
 
   await phone.tap("Back");
+  await phone.tap("Preview");
+  await expect(phone.text("Row 3")).toBeVisible();
+  await phone.page.evaluate(() => history.back());
   await expect(phone.button("Preview")).toBeVisible();
   await phone.tap("Back");
   await phone.tap("Keep editing");

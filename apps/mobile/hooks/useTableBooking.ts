@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "@/lib/device/haptics";
 import { useAccount } from "./useApp";
 import { useCommand } from "./useCommand";
+import { useLeaving } from "./useLeaving";
 import { useProfile } from "./useProfile";
 import { useZodForm } from "./useZodForm";
 
@@ -20,6 +21,7 @@ export function useTableBooking(event: VenueEvent, tables: Table[] | undefined) 
   const [tableId, setTableId] = useState<string | null>(null);
   const table = tables?.find(({ id }) => id === tableId);
   const mayBook = account !== null && (!profile || hasContactDetails(profile));
+  const { leaving, leave } = useLeaving();
   const leftToSignIn = useRef(false);
 
   const book = form.handleSubmit(async (party) => {
@@ -34,7 +36,7 @@ export function useTableBooking(event: VenueEvent, tables: Table[] | undefined) 
     });
     if (result?.ok) {
       haptics.good();
-      router.replace(`/booking/${result.bookingId}/confirmed`);
+      leave(() => router.replace(`/booking/${result.bookingId}/confirmed`));
     } else if (result?.reason === "table_taken") {
       setTableId(null);
     }
@@ -62,5 +64,6 @@ export function useTableBooking(event: VenueEvent, tables: Table[] | undefined) 
     setTableId(id);
   }
 
-  return { table, choose, form, confirm, request };
+  const hasUnsentText = !!form.formState.dirtyFields.request && !leaving;
+  return { table, choose, form, confirm, request, hasUnsentText };
 }

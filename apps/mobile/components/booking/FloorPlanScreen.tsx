@@ -18,6 +18,7 @@ import { Callout } from "../ui/Callout";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
 import { Column } from "../ui/Layout";
+import { LeaveGuard } from "../ui/LeaveGuard";
 import { List } from "../ui/List";
 import { NotLoaded } from "../ui/NotLoaded";
 import { Screen } from "../ui/Screen";
@@ -126,6 +127,7 @@ function TablePicker({ event, venue }: EventAtVenue) {
           booking={booking}
         />
       )}
+      <LeaveGuard dirty={booking.hasUnsentText && focused && !ownBooking} />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function TableShape({ table, look, size }: Props) {
     // Outlined, since a venue's accent may itself be white.
     chosen: { top: colors.ground, edge: colors.text, text: colors.text },
   }[look];
-  const lines = table.label.split(LAST_SPACE);
+  const lines = table.label.length > 4 ? table.label.split(LAST_SPACE) : [table.label];
   const longest = Math.max(...lines.map(({ length }) => length));
   const fontSize = size * Math.min(lines.length > 1 ? 0.17 : 0.22, 0.75 / longest);
 

@@ -1,9 +1,10 @@
 import type { Href } from "expo-router";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useLeaving } from "@/hooks/useLeaving";
 import { BackHeader } from "../ui/BackHeader";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -47,15 +48,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { isDirty } = useFormState({ control });
   const [uploading, setUploading] = useState(false);
   const [tapped, setTapped] = useState(0);
-  const [outcome, setOutcome] = useState<string | null>(null);
-  const close = useEffectEvent((text: string) => {
-    toast.show("good", text);
-    goBack();
-  });
-  // In an effect, so that the guard has stood down by the time the screen is left.
-  useEffect(() => {
-    if (outcome) close(outcome);
-  }, [outcome]);
+  const { leaving, leave } = useLeaving();
 
   const buttons = saves.map((save, index) => (
     <Button
@@ -67,7 +60,9 @@ export function FormScreen<Values extends FieldValues, Output>({
       disabled={uploading || (request.sending && index !== tapped)}
       onPress={handleSubmit(async (values) => {
         setTapped(index);
-        if ((await save.send(values))?.ok) setOutcome(save.outcome);
+        if (!(await save.send(values))?.ok) return;
+        toast.show("good", save.outcome);
+        leave(goBack);
       })}
     />
   ));
@@ -84,7 +79,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         </Actions>
       }
     >
-      <LeaveGuard dirty={isDirty && !outcome}>
+      <LeaveGuard dirty={isDirty && !leaving}>
         <UploadingContext value={setUploading}>
           <ScrollBody>{children}</ScrollBody>
         </UploadingContext>

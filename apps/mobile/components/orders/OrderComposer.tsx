@@ -1,9 +1,10 @@
 import type { Href } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCart, type Quantities } from "@/hooks/useCart";
 import { useMoney } from "@/hooks/useFormat";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useLeaving } from "@/hooks/useLeaving";
 import { useLive } from "@/hooks/useLive";
 import { haptics } from "@/lib/device/haptics";
 import { venueMenu } from "@/lib/firebase/queries/catalogue";
@@ -30,18 +31,14 @@ export function OrderComposer({ title, parent, venueId, repeating, onSend, ...se
   const menu = useLive(venueMenu(venueId));
   const cart = useCart(menu.data ?? [], repeating?.quantities ?? {});
   const [reviewing, setReviewing] = useState(repeating !== undefined);
-  const [sent, setSent] = useState(false);
-  const leave = useEffectEvent(useGoBack(parent));
-  // After a render, so that the guard has let go.
-  useEffect(() => {
-    if (sent) leave();
-  }, [sent]);
+  const goBack = useGoBack(parent);
+  const { leaving, leave } = useLeaving();
 
   async function send(draft: OrderDraft) {
     const accepted = await onSend(draft);
     if (accepted) {
       haptics.good();
-      setSent(true);
+      leave(goBack);
     }
     return accepted;
   }
@@ -69,14 +66,14 @@ export function OrderComposer({ title, parent, venueId, repeating, onSend, ...se
         )}
       />
       <OrderReview
-        open={reviewing && !sent}
+        open={reviewing && !leaving}
         cart={cart}
         note={repeating?.note}
         onSend={send}
         onClose={() => setReviewing(false)}
         {...sender}
       />
-      <LeaveGuard dirty={cart.lines.length > 0 && !sent} />
+      <LeaveGuard dirty={cart.lines.length > 0 && !leaving} />
     </Screen>
   );
 }

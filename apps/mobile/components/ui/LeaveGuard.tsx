@@ -8,12 +8,14 @@ const OuterGuard = createContext<((dirty: boolean) => void) | null>(null);
 interface Props {
   dirty: boolean;
   onDiscard?: () => void;
+  /** For a step inside the screen, which Back undoes with no question. */
+  onBack?: () => void;
   /** A guard among these leaves the asking to this one, so that the question comes once. */
   children?: ReactNode;
 }
 
 /** Asks before its screen is left with changes. */
-export function LeaveGuard({ dirty, onDiscard, children }: Props) {
+export function LeaveGuard({ dirty, onDiscard, onBack, children }: Props) {
   const tellOuter = use(OuterGuard);
   const [dirtyInside, setDirtyInside] = useState(false);
   const [attempt, setAttempt] = useState<{ leave: () => void } | null>(null);
@@ -24,7 +26,7 @@ export function LeaveGuard({ dirty, onDiscard, children }: Props) {
     tellOuter?.(changed);
     return () => tellOuter?.(false);
   }, [tellOuter, changed]);
-  useHeldBack(holds, (leave) => setAttempt({ leave }));
+  useHeldBack(holds, onBack ?? ((leave) => setAttempt({ leave })));
   useEffect(() => (holds ? askBeforeClosing() : undefined), [holds]);
 
   function discard() {

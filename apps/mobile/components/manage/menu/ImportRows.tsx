@@ -41,7 +41,7 @@ export function ImportLineRow({ outcome, item, after }: ImportLine) {
     money.exact(priceCents),
     t(available ? "menuEditor.available" : "menuEditor.soldOut"),
   ];
-  const facts = [money.exact(after.priceCents), after.section, t(`menuEditor.tab.${after.tab}`)];
+  const facts = [money.exact(after.priceCents), after.section, t(`menu.tab.${after.tab}`)];
   if (!after.available) facts.push(t("menuEditor.soldOut"));
   const before = item && difference(wordsOf(item), wordsOf(after)).join(" · ");
 

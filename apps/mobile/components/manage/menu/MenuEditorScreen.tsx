@@ -39,7 +39,7 @@ export function MenuEditorScreen() {
 
   const tabs = menuTabSchema.options.map((value) => {
     const count = menu.filter((item) => item.tab === value).length;
-    const name = t(`menuEditor.tab.${value}`);
+    const name = t(`menu.tab.${value}`);
     return { value, count, label: largeText ? name : `${name} · ${count}` };
   });
   const tab = useTabParam(tabs.find(({ count }) => count > 0)?.value ?? "vip");

@@ -1,8 +1,9 @@
 import type { ItemFields } from "@banquette/domain/setup/menu/fields";
-import { useRouter, type Href } from "expo-router";
-import { useEffect, useState } from "react";
+import { useRouter } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApp } from "@/hooks/useApp";
+import { useLeaving } from "@/hooks/useLeaving";
 import { LeaveGuard } from "../../ui/LeaveGuard";
 import { ImportPreview } from "./ImportPreview";
 import { ImportSource, type NamedFile } from "./ImportSource";
@@ -15,29 +16,28 @@ export function MenuImportScreen() {
   const tab = useTabParam("vip");
   const [pasted, setPasted] = useState("");
   const [file, setFile] = useState<NamedFile | null>(null);
-  const [destination, setDestination] = useState<Href | null>(null);
-
-  // Only once the guard has been lifted.
-  useEffect(() => {
-    if (destination) router.dismissTo(destination);
-  }, [destination, router]);
+  const { leaving, leave } = useLeaving();
+  const closePreview = () => setFile(null);
 
   function finish(items: ItemFields[]) {
     const [first] = items;
     if (first) toast.show("good", t("menuImport.done", { count: items.length }));
     // Opens a tab that shows what came in.
     const shown = items.find((item) => item.tab === tab) ?? first;
-    setDestination({ pathname: "/manage/menu", params: { tab: shown?.tab ?? tab } });
+    leave(() => router.dismissTo({ pathname: "/manage/menu", params: { tab: shown?.tab ?? tab } }));
   }
 
   return (
     <>
       {file ? (
-        <ImportPreview file={file} onChange={() => setFile(null)} onImported={finish} />
+        <ImportPreview file={file} onChange={closePreview} onImported={finish} />
       ) : (
         <ImportSource pasted={pasted} onPaste={setPasted} onRead={setFile} />
       )}
-      <LeaveGuard dirty={!destination && (pasted !== "" || !!file?.rows.length)} />
+      <LeaveGuard
+        dirty={!leaving && (pasted !== "" || !!file)}
+        onBack={file ? closePreview : undefined}
+      />
     </>
   );
 }

@@ -14,7 +14,7 @@ export function TabChoice({ label, ...choice }: Props) {
     <ChipChoice
       label={label ?? t("menuEditor.tabLabel")}
       options={menuTabSchema.options}
-      labelOf={(tab) => t(`menuEditor.tab.${tab}`)}
+      labelOf={(tab) => t(`menu.tab.${tab}`)}
       {...choice}
     />
   );

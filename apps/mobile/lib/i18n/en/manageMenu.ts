@@ -4,7 +4,6 @@ export const manageMenu = {
   menuEditor: {
     title: "Menu",
     tabLabel: "Tab",
-    tab: { vip: "VIP menu", central: "Central bar" },
     search: "Search items and sections",
     none: {
       title: "Nothing on this tab yet",

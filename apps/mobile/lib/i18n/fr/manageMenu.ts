@@ -6,7 +6,6 @@ export const manageMenu: typeof en.manageMenu = {
   menuEditor: {
     title: "Carte",
     tabLabel: "Onglet",
-    tab: { vip: "Carte VIP", central: "Bar central" },
     search: "Article ou rubrique",
     none: {
       title: "Cet onglet est encore vide",
