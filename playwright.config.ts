@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { APP_URL } from "./dev/stack/expo";
-import { chromiumLaunchOptions } from "./scripts/chromium";
+import { chromiumLaunchOptions, HEADLESS_SHELL } from "./scripts/chromium";
 
 export default defineConfig({
   testDir: "e2e",
@@ -17,6 +17,6 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     actionTimeout: 30_000,
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: chromiumLaunchOptions(HEADLESS_SHELL),
   },
 });
