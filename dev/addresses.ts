@@ -2,6 +2,7 @@
 export const PROJECT_ID = "demo-banquette";
 
 export const LOOPBACK = "127.0.0.1";
+export const LOOPBACK_NAME = "localhost";
 
 export const PORTS = {
   app: 8081,

@@ -1,4 +1,4 @@
-import { LOOPBACK } from "@banquette/dev/addresses";
+import { LOOPBACK, LOOPBACK_NAME } from "@banquette/dev/addresses";
 import { emulatedDependencies } from "@banquette/dev/stack/emulated";
 import { test as base, expect } from "@playwright/test";
 import { openClub } from "../tests/support/club";
@@ -8,7 +8,7 @@ export const dependencies = emulatedDependencies();
 /** Firestore's web SDK asks for this image when its connection breaks, and has no setting for it. */
 const FIRESTORE_NETWORK_CHECK = "https://www.google.com/images/cleardot.gif";
 
-const isElsewhere = ({ hostname }) => hostname !== LOOPBACK;
+const isElsewhere = ({ hostname }) => ![LOOPBACK, LOOPBACK_NAME].includes(hostname);
 
 export const newClub = (options = {}) => openClub(dependencies, options);
 
