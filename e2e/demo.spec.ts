@@ -3,7 +3,8 @@ import logins from "../dev/logins.json" with { type: "json" };
 import { Device } from "./devices/Device";
 import { dependencies, expect, test } from "./fixtures";
 
-test("with one browser and no webcam, a newcomer books and is admitted side by side", async ({
+// Alone, since the triggers that the demo data sets off would hold up another test's calls.
+test("with one browser and no webcam, a newcomer books and is admitted side by side @alone", async ({
   device,
 }) => {
   await loadDemoData(dependencies);

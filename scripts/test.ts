@@ -37,11 +37,12 @@ async function test(onExit: OnExit) {
       await run("vitest", "run", "--project=server", ...args);
     },
     async e2e() {
-      await serveApp(onExit);
-      const shards = range(E2E_SHARDS).map((index) => [`--shard=${index + 1}/${E2E_SHARDS}`]);
-      for (const selection of args.length > 0 ? [args] : shards) {
-        await freshBackend();
-        await run("playwright", "test", ...selection);
+      await Promise.all([freshBackend(), serveApp(onExit)]);
+      if (args.length > 0) return run("playwright", "test", ...args);
+      await run("playwright", "test", "--grep=@alone");
+      for (const shard of range(1, E2E_SHARDS + 1)) {
+        if (shard > 1) await freshBackend();
+        await run("playwright", "test", "--grep-invert=@alone", `--shard=${shard}/${E2E_SHARDS}`);
       }
     },
   };

@@ -1,4 +1,5 @@
 import type { Dependencies } from "@banquette/functions/dependencies";
+import { untilFunctionsKeepUp } from "../stack/ping";
 import { addMissing } from "./addMissing";
 import { addGuests } from "./guests";
 import { addNights } from "./nights/addNights";
@@ -18,4 +19,5 @@ export async function loadDemoData(dependencies: Dependencies): Promise<void> {
     addMissing(dependencies, VENUES.flatMap(venueDocuments)),
   ]);
   await Promise.all(VENUES.map((venue) => addNights(dependencies, venue, testGuest)));
+  await untilFunctionsKeepUp();
 }

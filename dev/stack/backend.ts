@@ -1,14 +1,14 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { PING } from "@banquette/domain/backend";
 import firebaseConfig from "../../firebase.json" with { type: "json" };
 import { LOOPBACK, PORTS, PROJECT_ID } from "../addresses";
-import { functionUrl, NO_CLOUD } from "./emulated";
+import { NO_CLOUD } from "./emulated";
 import { prepareFunctions } from "./functionsFolder";
 import type { OnExit } from "./lifecycle";
 import { startMailSink } from "./mailSink";
 import { fromRoot, local } from "./paths";
+import { ping } from "./ping";
 import { requireFreePorts, requireProgram } from "./prerequisites";
 import { startService } from "./service";
 
@@ -23,15 +23,6 @@ interface BackendOptions {
   /** Another functions entry than the product's. */
   entry?: string;
   watch?: boolean;
-}
-
-async function ping(name: string) {
-  const response = await fetch(functionUrl(name), {
-    method: "POST",
-    headers: { "Content-Type": "application/json" },
-    body: JSON.stringify({ data: PING }),
-  });
-  return response.ok;
 }
 
 async function writeConfig(host: string, functionsFolder: string) {
