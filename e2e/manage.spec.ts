@@ -45,7 +45,7 @@ test("an event typed as Friday 23:00 to 05:00 ends on Saturday, and its copy fol
   await manager.tap(/^Disco Friday.*9 Apr.*Draft/);
   await manager.open("Delete draft");
   await manager.sheet().getByRole("button", { name: "Delete draft" }).click();
-  await expect(manager.button(/^Disco Friday.*23:00\D+05:00/)).toHaveCount(2);
+  await expect(manager.button(/^Disco Friday.*23:00 –\u2060 05:00/)).toHaveCount(2);
   const stored = (await club.all("events")).filter(({ title }) => title === "Disco Friday");
   expect(stored.map(({ startsAt }) => new Date(startsAt).toISOString()).sort()).toEqual([
     "2038-03-26T22:00:00.000Z",

@@ -75,7 +75,7 @@ test("a link opens an event in its venue and its time zone, and the address open
   await phone.page.exposeFunction("open", (url) => opened.push(url));
 
   await phone.page.goto(`/event/${club.event.id}`);
-  await expect(phone.text(/23:30\D+05:30/)).toBeVisible();
+  await expect(phone.text(/23:30\u00A0–\u2060\u00A005:30/)).toBeVisible();
   await expect(phone.text("3 tables left")).toBeVisible();
   await expect(phone.page).toHaveTitle("Nuit Blanche · Banquette");
   await phone.inspect("event-detail");
