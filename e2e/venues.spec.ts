@@ -123,3 +123,33 @@ test("the menu opens on a tab that has items, and says when neither has any", as
   await Promise.all([club.menu.lager, club.menu.rose].map(archive));
   await expect(phone.heading("No menu yet")).toBeVisible();
 });
+
+test("a search that shortens the list while its rows are being measured breaks nothing", async ({
+  device,
+}) => {
+  const street = `Rue ${Date.now()}`;
+  await Promise.all(
+    ["Est", "Sud"].map((side) => newClub({ venue: { name: `${street} ${side}` } })),
+  );
+  const phone = await device(GuestPhone);
+  await phone.page.goto("/");
+  await phone.field("Search by venue or city").fill(street);
+  const rows = phone.page.getByRole("button", { name: street });
+  await expect(rows).toHaveCount(2);
+
+  // Types after a row has changed size, and before the list hears of it.
+  await rows.last().evaluate((row) => {
+    const { clientWidth } = row;
+    const observer = new ResizeObserver(() => {
+      if (row.clientWidth === clientWidth) return;
+      observer.disconnect();
+      document.execCommand("insertText", false, " Sud");
+    });
+    observer.observe(row);
+  });
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+
+  await expect(rows).toHaveCount(1);
+  await rows.click();
+  await expect(phone.button(`${street} Sud: change venue`)).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useColumn, useEndClearance } from "@/hooks/useColumn";
 import { space } from "@/lib/design/tokens";
+import { ListCell } from "./ListCell";
 
 interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType"> {
   items: Item[] | undefined;
@@ -55,6 +56,7 @@ export function List<Item extends { id: string }>({
         keyExtractor={idOf}
         getItemType={getItemType}
         renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
         ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
         // A row that arrives at the top must show, not push the list's start out of view.
