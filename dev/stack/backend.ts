@@ -8,7 +8,7 @@ import { prepareFunctions } from "./functionsFolder";
 import type { OnExit } from "./lifecycle";
 import { startMailSink } from "./mailSink";
 import { fromRoot, local } from "./paths";
-import { ping } from "./ping";
+import { openFirstChannel, ping } from "./ping";
 import { requireFreePorts, requireProgram } from "./prerequisites";
 import { startService } from "./service";
 
@@ -39,7 +39,7 @@ async function writeConfig(host: string, functionsFolder: string) {
   return file;
 }
 
-/** Starts the Firebase emulators and the mail sink, and resolves once the functions are warm. */
+/** Starts the Firebase emulators and the mail sink, and resolves once they are warm. */
 export async function startBackend(options: BackendOptions, onExit: OnExit) {
   const { host = LOOPBACK, dataFolder } = options;
   const { app: _app, ...ports } = PORTS;
@@ -70,6 +70,7 @@ export async function startBackend(options: BackendOptions, onExit: OnExit) {
     },
     onExit,
   );
+  await openFirstChannel();
   await Promise.all(Array.from({ length: WORKERS }, () => ping("command")));
   await ping("signIn");
   return emulators;

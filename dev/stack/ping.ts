@@ -1,5 +1,6 @@
 import { PING } from "@banquette/domain/backend";
 import { SECOND } from "@banquette/domain/time";
+import { LOOPBACK, PORTS, PROJECT_ID } from "../addresses";
 import { functionUrl } from "./emulated";
 
 export const ping = (name: string) =>
@@ -17,3 +18,11 @@ export async function untilFunctionsKeepUp() {
     await ping("signIn");
   } while (Date.now() - askedAt > SECOND);
 }
+
+/** Firestore's emulator can lose a browser's channel when its first ones open together. */
+export const openFirstChannel = () =>
+  fetch(
+    `http://${LOOPBACK}:${PORTS.firestore}/google.firestore.v1.Firestore/Listen/channel` +
+      `?VER=8&RID=1&CVER=22&database=projects/${PROJECT_ID}/databases/(default)`,
+    { method: "POST", body: new URLSearchParams({ count: "0" }) },
+  );
