@@ -1,14 +1,12 @@
-import { LOOPBACK, LOOPBACK_NAME } from "@banquette/dev/addresses";
 import { emulatedDependencies } from "@banquette/dev/stack/emulated";
 import { test as base, expect } from "@playwright/test";
 import { openClub } from "../tests/support/club";
+import { isElsewhere } from "./devices/Device";
 
 export const dependencies = emulatedDependencies();
 
 /** Firestore's web SDK asks for this image when its connection breaks, and has no setting for it. */
 const FIRESTORE_NETWORK_CHECK = "https://www.google.com/images/cleardot.gif";
-
-const isElsewhere = ({ hostname }) => ![LOOPBACK, LOOPBACK_NAME].includes(hostname);
 
 export const newClub = (options = {}) => openClub(dependencies, options);
 

@@ -1,11 +1,12 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { LOOPBACK, PORTS } from "@banquette/dev/addresses";
+import { LOOPBACK, LOOPBACK_NAME, PORTS } from "@banquette/dev/addresses";
 import { local } from "@banquette/dev/stack/paths";
 import { expect, type Page, type Route } from "@playwright/test";
 
 type Name = string | RegExp;
 
-const isBackend = (url: URL) => url.hostname === LOOPBACK && url.port !== String(PORTS.app);
+export const isElsewhere = ({ hostname }: URL) => ![LOOPBACK, LOOPBACK_NAME].includes(hostname);
+const isBackend = (url: URL) => !isElsewhere(url) && url.port !== String(PORTS.app);
 
 /** One phone, tablet or laptop, driven by what its user can see and hear. */
 export class Device {
