@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { disagreement, isSetAside } from "@/lib/outbox/entry";
 import { lineOf } from "../support/club";
 import { newClub } from "../support/server";
+import { CONDITIONS } from "./network";
 import { simulate } from "./world";
 
 async function night({ owing = false, ...options } = {}) {
@@ -41,6 +42,22 @@ test("with Wi-Fi up and the server silent, a scan is valid 1/2 and pending withi
   expect(world.timeline.now - startedAt).toBeLessThan(600);
   await world.timeline.pass(7_000);
   expect(door.run.connection.isOnline()).toBe(false);
+});
+
+test("queued cash goes out though the phone never reports that its network is back", async () => {
+  const { world, bookingId, stored } = await night({ owing: true });
+  const waiter = await world.phone("waiter");
+  waiter.setCondition("airplane");
+  await waiter.does("recordPayment", { bookingId, method: "cash", amountCents: 8500 });
+  await world.timeline.pass(MINUTE);
+  expect(waiter.run.connection.isOnline()).toBe(false);
+
+  waiter.condition = CONDITIONS.good;
+  await world.timeline.pass(3_000);
+  expect(await stored()).toMatchObject({ paidCents: 8500 });
+
+  waiter.setCondition("airplane");
+  expect(waiter.run.connection.isOnline()).toBe(false);
 });
 
 test("an online waiter can order for a party that an offline door admitted", async () => {

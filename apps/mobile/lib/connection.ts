@@ -38,7 +38,7 @@ export function createConnection({
 
   function probeIn(delay: number) {
     cancelProbe?.();
-    if (!linked || !foreground) return;
+    if (!foreground) return;
     cancelProbe = clock.after(delay, () => void call("command", PING, PROBE_TIMEOUT));
   }
 
@@ -55,6 +55,7 @@ export function createConnection({
     timeout = CALL_TIMEOUT,
   ): Promise<Reply | CallFailure> {
     const turn = ++callsMade;
+    const sentUnlinked = !linked;
     const request = new AbortController();
     const reply = await orAfter(
       clock,
@@ -65,6 +66,8 @@ export function createConnection({
     if (reply === UNREACHABLE) request.abort();
     const heard = reply.ok || reply.reason !== "unreachable";
     if (heard) heardAt = clock.now();
+    // A phone can miss its network's return, so an answer outweighs what it last reported.
+    if (heard && sentUnlinked) linked = true;
     // A call that hung since before the last answer says nothing of the present.
     if (heard || turn > latestVerdict) {
       latestVerdict = Math.max(latestVerdict, turn);
@@ -79,7 +82,7 @@ export function createConnection({
     linked = isLinked;
     latestVerdict = callsMade;
     setOnline(linked);
-    probeIn(0);
+    probeIn(linked ? 0 : PROBE_EVERY.offline);
   });
   connectivity.onForegroundChange((isForeground) => {
     if (isForeground === foreground) return;
