@@ -53,13 +53,22 @@ test("the web export, unconfigured, says what is missing", async () => {
   );
 });
 
-test("the phone apps ask only for the permissions that they use", async () => {
+async function nativeConfig() {
   const { stdout } = await execa("expo", ["config", "--type=introspect", "--json"], {
     cwd: "apps/mobile",
     preferLocal: true,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
-  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  return JSON.parse(stdout)._internal.modResults;
+}
+
+test("the iPhone app has a scene, without which a build from Xcode 27 cannot launch", async () => {
+  const { ios } = await nativeConfig();
+  expect(ios.infoPlist).toHaveProperty("UIApplicationSceneManifest.UISceneConfigurations");
+});
+
+test("the phone apps ask only for the permissions that they use", async () => {
+  const { ios, android } = await nativeConfig();
   const granted = android.manifest.manifest["uses-permission"].filter(
     ({ $ }) => $["tools:node"] !== "remove",
   );

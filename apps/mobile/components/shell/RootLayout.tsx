@@ -1,4 +1,4 @@
-import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import { DarkTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { useAccount, useApp } from "@/hooks/useApp";
@@ -9,6 +9,7 @@ import { AppFrame } from "../ui/AppFrame";
 import { VenueTheme } from "../ui/VenueTheme";
 import { PrefetchScreens } from "./deferred";
 import { GuestBackground } from "./GuestBackground";
+import { ScreenStack } from "./ScreenStack";
 import { ScreenUsage } from "./ScreenUsage";
 import { ToastHost } from "./ToastHost";
 
@@ -31,7 +32,7 @@ export function RootLayout() {
       <VenueTheme venue={venue}>
         <StatusBar style="light" />
         <AppFrame>
-          <Stack screenOptions={{ headerShown: false }} />
+          <ScreenStack />
           <ToastHost />
           {Overlay && <Overlay />}
         </AppFrame>

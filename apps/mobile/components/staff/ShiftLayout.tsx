@@ -1,7 +1,8 @@
 import { mayActAs } from "@banquette/domain/model/profile";
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 import { useProfile } from "@/hooks/useProfile";
 import { NightContext, useCurrentNight } from "@/hooks/useStaff";
+import { ScreenStack } from "../shell/ScreenStack";
 
 export function ShiftLayout() {
   const night = useCurrentNight();
@@ -11,7 +12,7 @@ export function ShiftLayout() {
     return <Redirect href="/staff/shift" />;
   return (
     <NightContext value={night}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </NightContext>
   );
 }

@@ -1,7 +1,8 @@
-import { Redirect, Stack, useIsFocused } from "expo-router";
+import { Redirect, useIsFocused } from "expo-router";
 import { useAccount } from "@/hooks/useApp";
 import { DensityContext, STAFF_DENSITY } from "@/hooks/useDensity";
 import { StaffContext } from "@/hooks/useStaff";
+import { ScreenStack } from "../shell/ScreenStack";
 import { InterruptedSheet } from "../sync/InterruptedSheet";
 
 export function StaffLayout() {
@@ -11,7 +12,7 @@ export function StaffLayout() {
   return (
     <StaffContext value={account.staff}>
       <DensityContext value={STAFF_DENSITY}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <ScreenStack />
         {focused && <InterruptedSheet />}
       </DensityContext>
     </StaffContext>
