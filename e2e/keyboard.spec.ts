@@ -65,3 +65,26 @@ test("Space ticks a checkbox, and Enter clears it", async ({ device }) => {
   await press("Enter", checkbox);
   await expect(checkbox).not.toBeChecked();
 });
+
+test("the focus follows when one sheet takes another's place, and when it gives it back", async ({
+  device,
+}) => {
+  const club = await newClub();
+  await club.seat();
+  const waiter = await device(StaffPhone);
+  await waiter.clockIn(await club.staff("waiter"));
+  await waiter.tap(/^T1 /);
+
+  await press("Enter", waiter.button("More"));
+  await press("Enter", waiter.button("Add a staff note"));
+  await expect(waiter.button("Close")).toBeFocused();
+  await type("Birthday", waiter.field("Note"));
+  await press("Enter", waiter.button("Close"));
+  await press("Enter", waiter.button("Keep editing"));
+  await expect(waiter.field("Note")).toHaveValue("Birthday");
+  await expect(waiter.button("Close")).toBeFocused();
+
+  await press("Enter", waiter.button("Close"));
+  await press("Enter", waiter.button("Discard"));
+  await expect(waiter.button("More")).toBeFocused();
+});

@@ -85,6 +85,10 @@ test("a manager holds a table, sets minimums, and sees how many guests a cancell
   await manager.inspectBothSizes("manage-event-tables");
 
   await manager.tap("Back");
+  const held = manager.text(/^Held/).locator("..");
+  await expect(held).toHaveText(/\D1$/);
+  await club.put("tables", { ...T2, archived: true });
+  await expect(held).toHaveText(/\D0$/);
   await manager.open("Cancel event");
   await expect(manager.sheet()).toContainText("2 guests will be told");
   await manager.inspect("manage-event-cancel");
@@ -271,11 +275,15 @@ test("a waiter is signed out live by a reset and by deactivation, and the last m
 
   await manager.open("Lou Serveur");
   await manager.inspect("manage-member");
+  const modal = await manager.sheet().elementHandle();
   await manager.open("Reset password");
   await expect(manager.field("New password")).not.toBeEmpty();
   await manager.tap("Reset password");
   await expect(waiter.text("Your password was changed")).toBeVisible();
   await manager.inspect("manage-handover");
+  await manager.page.mouse.click(5, 5);
+  await manager.page.keyboard.press("Escape");
+  expect(await modal.isVisible()).toBe(true);
   const login = await manager.takeHandover();
   await waiter.signIn(login);
   await waiter.startShift("Lou");

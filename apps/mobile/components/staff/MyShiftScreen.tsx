@@ -8,6 +8,7 @@ import { PersonHeading } from "../profile/PersonHeading";
 import { ListRow, RowGroup } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
+import { SheetSequence } from "../ui/Sheet";
 import { AccountRows } from "./AccountRows";
 import { StaffHeader } from "./StaffHeader";
 
@@ -39,7 +40,11 @@ export function MyShiftScreen() {
         </RowGroup>
         <AccountRows />
       </ScrollBody>
-      {ending && <EndShiftSheet onClose={() => setEnding(false)} />}
+      {ending && (
+        <SheetSequence>
+          <EndShiftSheet onClose={() => setEnding(false)} />
+        </SheetSequence>
+      )}
     </Screen>
   );
 }

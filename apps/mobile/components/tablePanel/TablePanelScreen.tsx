@@ -14,6 +14,7 @@ import { IconButton } from "../ui/IconButton";
 import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { Screen } from "../ui/Screen";
+import { SheetSequence } from "../ui/Sheet";
 import { CallCard } from "./CallCard";
 import { CloseTableSheet } from "./more/CloseTableSheet";
 import { MoreSheet } from "./more/MoreSheet";
@@ -90,7 +91,9 @@ export function TablePanelScreen({ booking, orders }: Bill) {
         <MoreSheet booking={booking} orders={orders} onClose={() => setSheet(null)} />
       )}
       {sheet === "close" && (
-        <CloseTableSheet booking={booking} orders={orders} onClose={() => setSheet(null)} />
+        <SheetSequence>
+          <CloseTableSheet booking={booking} orders={orders} onClose={() => setSheet(null)} />
+        </SheetSequence>
       )}
     </Screen>
   );

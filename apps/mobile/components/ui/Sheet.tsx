@@ -2,16 +2,19 @@ import { omit } from "es-toolkit/object/omit";
 import {
   createContext,
   use,
+  useEffect,
   useId,
   useLayoutEffect,
+  useRef,
   useState,
   type Dispatch,
+  type ReactNode,
   type SetStateAction,
 } from "react";
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { moveFocusInto } from "@/lib/device/focus";
 import { AppFrame } from "./AppFrame";
-import { Column } from "./Layout";
 import { SheetPanel, type SheetProps } from "./SheetPanel";
 
 type Covers = Record<string, SheetProps>;
@@ -29,12 +32,23 @@ export function Sheet(props: SheetProps) {
     [setCovers, id, props],
   );
   useLayoutEffect(() => () => setCovers?.((covers) => omit(covers, [id])), [setCovers, id]);
-  return setCovers ? null : <SheetModal {...props} />;
+  return setCovers ? null : <SheetModal first={props} />;
 }
 
-function SheetModal(props: SheetProps) {
+/** One modal for sheets that replace each other, since iOS can drop one that opens as another closes. */
+export const SheetSequence = (props: { children: ReactNode }) => <SheetModal {...props} />;
+
+function SheetModal({ first, children }: { first?: SheetProps; children?: ReactNode }) {
   const [covers, setCovers] = useState<Covers>({});
-  const top = Object.values(covers).at(-1) ?? props;
+  const sheets = Object.entries(first ? { first, ...covers } : covers);
+  const [topId, top] = sheets.at(-1) ?? [];
+
+  // A modal takes the focus as it opens, but not when its sheet changes.
+  const hasOpened = useRef(false);
+  const topView = useRef<View>(null);
+  useEffect(() => {
+    if (hasOpened.current && topView.current) moveFocusInto(topView.current);
+  }, [topId]);
 
   return (
     <Modal
@@ -42,16 +56,23 @@ function SheetModal(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
-      aria-label={top.title}
-      onRequestClose={() => top.onClose?.()}
+      aria-label={top?.title}
+      onShow={() => (hasOpened.current = true)}
+      onRequestClose={() => top?.onClose?.()}
     >
       <SafeAreaProvider>
         <AppFrame>
           <CoversContext value={setCovers}>
-            {Object.entries({ first: props, ...covers }).map(([id, sheet]) => (
-              <Column key={id} fill style={{ display: sheet === top ? "flex" : "none" }}>
+            {children}
+            {sheets.map(([id, sheet]) => (
+              <View
+                key={id}
+                ref={id === topId ? topView : null}
+                collapsable={false}
+                style={{ flex: 1, display: id === topId ? "flex" : "none" }}
+              >
                 <SheetPanel {...sheet} />
-              </Column>
+              </View>
             ))}
           </CoversContext>
         </AppFrame>

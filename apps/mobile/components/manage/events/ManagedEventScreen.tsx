@@ -14,6 +14,7 @@ import { ListRow, RowGroup } from "../../ui/ListRow";
 import { Panes } from "../../ui/Panes";
 import { Screen } from "../../ui/Screen";
 import { ScrollBody } from "../../ui/ScrollBody";
+import { SheetSequence } from "../../ui/Sheet";
 import { SubmitButton } from "../../ui/SubmitButton";
 import { Actions } from "../Actions";
 import { CancelEventSheet } from "./CancelEventSheet";
@@ -103,7 +104,11 @@ export function ManagedEventScreen({ event, venue }: EventAtVenue) {
         />
       </ScrollBody>
       {sheet === "copy" && <CopyEventSheet event={event} venue={venue} onClose={close} />}
-      {sheet === "cancel" && <CancelEventSheet event={event} bookings={bookings} onClose={close} />}
+      {sheet === "cancel" && (
+        <SheetSequence>
+          <CancelEventSheet event={event} bookings={bookings} onClose={close} />
+        </SheetSequence>
+      )}
       {sheet === "deleteDraft" && <DeleteDraftSheet eventId={eventId} onClose={close} />}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { Field } from "../../ui/Field";
 import { List } from "../../ui/List";
 import { NotLoaded } from "../../ui/NotLoaded";
 import { Screen } from "../../ui/Screen";
+import { SheetSequence } from "../../ui/Sheet";
 import { Actions } from "../Actions";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
@@ -69,8 +70,16 @@ export function TeamScreen({ venue }: { venue: Venue }) {
           )
         }
       />
-      {adding && <NewMemberSheet venue={venue} onClose={() => setAdding(false)} />}
-      {opened && <MemberSheet member={opened} onClose={() => setOpenedId(null)} />}
+      {adding && (
+        <SheetSequence>
+          <NewMemberSheet venue={venue} onClose={() => setAdding(false)} />
+        </SheetSequence>
+      )}
+      {opened && (
+        <SheetSequence>
+          <MemberSheet member={opened} onClose={() => setOpenedId(null)} />
+        </SheetSequence>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,4 @@
+import { AccessibilityInfo, type View } from "react-native";
+
+export const moveFocusInto = (view: View) =>
+  AccessibilityInfo.sendAccessibilityEvent(view, "focus");
