@@ -6,7 +6,6 @@ import { StyleSheet } from "react-native";
 import { useMoney } from "@/hooks/useFormat";
 import { radii, space } from "@/lib/design/tokens";
 import { Card } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Stepper } from "../ui/Stepper";
 import { Tag } from "../ui/Tag";
@@ -38,25 +37,16 @@ export const MenuItemRow = memo(function MenuItemRow({ item, qty = 0, onQuantity
       {money.short(item.priceCents)}
     </Text>
   );
-  const counter =
-    onQuantity &&
-    (qty > 0 ? (
-      <Stepper
-        label={item.name}
-        value={qty}
-        min={0}
-        max={available ? LIMITS.quantityPerLine : qty}
-        onChange={(next) => onQuantity(item.id, next)}
-      />
-    ) : (
-      available && (
-        <IconButton
-          icon="add"
-          label={t("common.more", { label: item.name })}
-          onPress={() => onQuantity(item.id, 1)}
-        />
-      )
-    ));
+  const counter = onQuantity && (available || qty > 0) && (
+    <Stepper
+      label={item.name}
+      value={qty}
+      min={0}
+      max={available ? LIMITS.quantityPerLine : qty}
+      folded={qty === 0}
+      onChange={(next) => onQuantity(item.id, next)}
+    />
+  );
   const priceIsBelow = largeText || !!onQuantity;
 
   return (

@@ -10,22 +10,29 @@ interface Props {
   value: number;
   min: number;
   max: number;
+  /** Shows only the plus, which stays the same control as the rest appears. */
+  folded?: boolean;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min, max, onChange }: Props) {
+export function Stepper({ label, value, min, max, folded, onChange }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" role="group" aria-label={label}>
-      <IconButton
-        icon="remove"
-        label={t("common.fewer", { label })}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="section" centred aria-live="polite" style={styles.value}>
-        {value}
-      </Text>
+    <Row gap="xs" {...(!folded && { role: "group", "aria-label": label })}>
+      {!folded && (
+        <>
+          {" "}
+          <IconButton
+            icon="remove"
+            label={t("common.fewer", { label })}
+            disabled={value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+          <Text variant="section" centred aria-live="polite" style={styles.value}>
+            {value}
+          </Text>
+        </>
+      )}
       <IconButton
         icon="add"
         label={t("common.more", { label })}

@@ -1,9 +1,10 @@
-import { useState, type KeyboardEvent, type ReactNode } from "react";
+import { useId, useState, type KeyboardEvent, type ReactNode } from "react";
 import {
   Animated,
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,6 +12,7 @@ import {
 import { useNativeDriver, useReducedMotion } from "@/hooks/useMotion";
 import { durations } from "@/lib/design/tokens";
 import { haptics } from "@/lib/device/haptics";
+import { acceptTap } from "@/lib/doubleTap";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -24,13 +26,15 @@ interface Props extends Omit<PressableProps, "style" | "children" | "onPress"> {
 
 /** The base of every control: it shrinks when pressed, taps back, and has a role. */
 export function Tappable({ label, onPress, style, role = "button", disabled, ...props }: Props) {
+  const id = useId();
   const reducedMotion = useReducedMotion();
   const [press] = useState(() => new Animated.Value(0));
   const pressTo = (toValue: number) =>
     Animated.timing(press, { toValue, duration: durations.quick, useNativeDriver }).start();
   const shrinkTo = (least: number) =>
     press.interpolate({ inputRange: [0, 1], outputRange: [1, least] });
-  function activate() {
+  function activate(event?: GestureResponderEvent) {
+    if (!acceptTap(`${id}/${label}`, event?.nativeEvent)) return;
     haptics.tap();
     onPress();
   }
