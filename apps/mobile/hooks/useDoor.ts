@@ -3,11 +3,16 @@ import type { Booking } from "@banquette/domain/model/booking";
 import { delay } from "es-toolkit/promise/delay";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { haptics } from "@/lib/device/haptics";
-import { toneOf, verdictOn, type ScanOutcome, type Verdict } from "@/lib/verdict";
+import { DOUBLE_TAP } from "@/lib/doubleTap";
+import {
+  toneOf,
+  verdictAfter,
+  verdictOn,
+  type NewVerdict,
+  type ScanOutcome,
+  type Verdict,
+} from "@/lib/verdict";
 import { useStaff, useWorkingNight } from "./useStaff";
-
-/** Offline an answer is instant, so a double tap's second half would be a second person. */
-const DOUBLE_TAP = 400;
 
 /** The door's actions, and its latest verdict. */
 export function useDoor() {
@@ -17,10 +22,10 @@ export function useDoor() {
   const busy = useRef(false);
   const lastTap = useRef({ key: "", at: 0 });
 
-  function show(next: Pick<Verdict, "kind"> & Partial<Verdict>) {
+  function show(next: NewVerdict) {
     haptics[toneOf(next)]();
     if (toneOf(next) === "bad") haptics.buzz();
-    setVerdict((last) => ({ offline: false, ids: [], ...next, turn: (last?.turn ?? 0) + 1 }));
+    setVerdict((last) => verdictAfter(last, next));
   }
 
   /** One action at a time, so that a double tap does not admit two people. */
@@ -61,7 +66,7 @@ export function useDoor() {
       await outbox.acknowledge(id);
       show({ ...verdictOn({ result: reply as ScanOutcome["result"], sync: "done" }), ids: [id] });
       // A thumb on its way to "Let in" must not land on "All in".
-      await delay(DOUBLE_TAP);
+      await delay(DOUBLE_TAP.within);
     });
   });
   useEffect(() => {
@@ -84,7 +89,8 @@ export function useDoor() {
 
     async admit(code: string, people = 1) {
       const [last, tap] = [lastTap.current, { key: `${code}/${people}`, at: performance.now() }];
-      if (last.key === tap.key && tap.at - last.at < DOUBLE_TAP) return;
+      // Offline an answer is instant, so a double tap's second half would be a second person.
+      if (last.key === tap.key && tap.at - last.at < DOUBLE_TAP.within) return;
       lastTap.current = tap;
       await alone(() => admit(code, { people, byButton: true }));
     },
@@ -97,8 +103,9 @@ export function useDoor() {
 
     takeBack: (taken: Verdict, booking?: Booking) =>
       alone(async () => {
+        const { kind, party, earlier } = taken;
         if (await withdraw(taken, booking))
-          show({ kind: taken.kind === "valid" ? "undone" : "turned_away", party: taken.party });
+          show({ kind: kind === "valid" ? "undone" : "turned_away", party, earlier });
       }),
 
     /** If the scan counted them as a new arrival, that place is given back. */

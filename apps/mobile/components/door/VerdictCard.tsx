@@ -6,7 +6,7 @@ import { useIsPending } from "@/hooks/useOutbox";
 import { useNight } from "@/hooks/useStaff";
 import { useVenue } from "@/hooks/useVenue";
 import { colors, COMPACT_TEXT_SCALE, space } from "@/lib/design/tokens";
-import type { Verdict } from "@/lib/verdict";
+import { undoable, type Verdict } from "@/lib/verdict";
 import { Card } from "../ui/Card";
 import { Icon, type IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -26,6 +26,7 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
   const pending = useIsPending(({ id }) => verdict.ids.includes(id));
   const isShort = useShortScreen();
   const { tone, icon, text } = verdictLook(verdict, t);
+  const entry = undoable(verdict);
   const lastEntry = verdict.kind === "already_entered" ? booking?.admissions.at(-1) : undefined;
 
   return (
@@ -60,6 +61,11 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
               })}
             </Text>
           )}
+          {verdict.kind === "undone" && !!booking?.entriesCount && (
+            <Text variant="meta" ink="copy" maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
+              {t("door.stillIn", { tally: `${booking.entriesCount}/${booking.partySize}` })}
+            </Text>
+          )}
           {verdict.kind === "not_saved" && (
             <Text variant="meta" ink="copy">
               {t("refusal.not_saved")}
@@ -72,11 +78,13 @@ export function VerdictCard({ verdict, door }: { verdict: Verdict; door: Door })
             <SyncNote ink="secondary" icon="cloud-offline" text={t("door.fromStoredList")} />
           )}
         </Column>
-        {verdict.kind === "valid" && (
+        {entry && (
           <IconButton
+            // A new control for each entry, so that a double tap undoes only one.
+            key={`undo-${entry.turn}`}
             icon="arrow-undo"
             label={t("door.undo")}
-            onPress={() => door.takeBack(verdict, booking)}
+            onPress={() => door.takeBack(entry, booking)}
           />
         )}
       </Row>

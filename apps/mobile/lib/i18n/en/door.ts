@@ -16,6 +16,7 @@ export const door = {
     lastEntry: "Last in at {{time}}, by {{nickname}}",
     fromStoredList: "From the stored list",
     undo: "Undo",
+    stillIn: "{{tally}} still counted in",
     allIn: "All in",
     reentry: "Re-entry",
     admit: "Admit",

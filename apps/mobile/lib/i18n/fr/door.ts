@@ -18,6 +18,7 @@ export const door: typeof en.door = {
     lastEntry: "Dernière entrée à {{time}}, par {{nickname}}",
     fromStoredList: "D’après la liste enregistrée",
     undo: "Annuler",
+    stillIn: "Encore {{tally}} au compteur",
     allIn: "Tous",
     reentry: "Revient",
     admit: "Valider",
