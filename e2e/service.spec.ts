@@ -270,6 +270,7 @@ test("a refund says whether it comes out of the cash-up", async ({ device }) => 
   const phone = await device(WaiterPhone);
   await phone.clockIn(manager);
   await phone.openTable("T1");
+  await expect(phone.amount("Deposit left")).toContainText("€50.00");
 
   await phone.more("Record a refund");
 

@@ -63,6 +63,24 @@ test("a payment is reversed once, and a refund gives back only what is owed", as
   expect(await stored()).toMatchObject({ spendCents: 10_000, paidCents: 10_000 });
 });
 
+test("a mistaken comp is taken back, in part or whole, and frees its order to be voided", async () => {
+  const { club, manager, bill, order, stored } = await vipTable();
+  const bottle = { ...bill, orderId: await order(1), quantities: [1] };
+  await manager.does("compBill", { ...bill, amountCents: 10_000 });
+  expect(await manager.send("voidOrder", bottle)).toMatchObject({ reason: "more_than_bill" });
+
+  const id = await manager.does("reverseComp", { ...bill, amountCents: 9_000 });
+  expect(await club.get("corrections", id)).toMatchObject({ kind: "comp", amountCents: -9_000 });
+  expect(await manager.send("reverseComp", { ...bill, amountCents: 1_001 })).toMatchObject({
+    reason: "more_than_comped",
+  });
+  await manager.does("reverseComp", { ...bill, amountCents: 1_000 });
+  expect(await stored()).toMatchObject({ spendCents: 12_000, waivedCents: 0 });
+
+  await manager.does("voidOrder", bottle);
+  expect(await stored()).toMatchObject({ spendCents: 0 });
+});
+
 test("a table under its minimum closes only once the shortfall is added or waived", async () => {
   const { waiter, manager, bill, order } = await vipTable();
   await order(4);

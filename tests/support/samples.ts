@@ -128,6 +128,11 @@ export const SAMPLES: Record<string, Sample> = {
   reopenBooking: waiter(({ after }) => only(after("closeBooking"))),
 
   compBill: manager((scene) => only(ordered(scene), { amountCents: 500, reason })),
+  reverseComp: manager(async (scene) => {
+    const fields = await only(ordered(scene), { amountCents: 500, reason });
+    await scene.manager.does("compBill", fields);
+    return fields;
+  }),
   waiveShortfall: manager(({ booked }) => only(booked({ minSpendCents: 500 }), { reason })),
   reversePayment: manager((scene) =>
     deposited(scene).then(({ bookingId, id }) => ({ bookingId, paymentId: id, reason })),

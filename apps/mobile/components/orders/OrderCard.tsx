@@ -7,7 +7,7 @@ import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { describeLine, STATUS_TONES } from "./orderWords";
+import { describeLine, describeOrder, STATUS_TONES } from "./orderWords";
 
 interface Props {
   order: Order;
@@ -27,9 +27,7 @@ export function OrderCard({ order, time, children }: Props) {
         {isLiveSale ? (
           <Tag tone={STATUS_TONES[order.status]} label={t(`orders.status.${order.status}`)} />
         ) : (
-          <Tag
-            label={order.kind === "sale" ? t("orders.voided") : t(`orders.kind.${order.kind}`)}
-          />
+          <Tag label={order.kind === "sale" ? t("orders.voided") : describeOrder(order, t)} />
         )}
         {isLiveSale && order.paid && <Tag tone="good" icon="checkmark" label={t("orders.paid")} />}
         <Text variant="section" style={{ marginLeft: "auto" }}>

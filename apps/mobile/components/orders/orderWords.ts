@@ -11,10 +11,11 @@ export const STATUS_TONES = {
 
 export const describeLine = ({ qty, name }: { qty: number; name: string }) => `${qty} × ${name}`;
 
-export const describeOrder = (order: Order, t: TFunction) =>
-  order.kind === "sale"
-    ? standingLines(order).map(describeLine).join("\n")
-    : t(`orders.kind.${order.kind}`);
+export function describeOrder(order: Order, t: TFunction) {
+  const { kind, totalCents } = order;
+  if (kind === "sale") return standingLines(order).map(describeLine).join("\n");
+  return t(`orders.kind.${kind === "comp" && totalCents > 0 ? "reversedComp" : kind}`);
+}
 
 export const newestFirst = (orders: Order[]) =>
   [...orders].sort((a, b) => b.createdAt - a.createdAt);

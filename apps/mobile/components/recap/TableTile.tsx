@@ -1,6 +1,6 @@
 import { isLive, type Booking } from "@banquette/domain/model/booking";
 import { openCall } from "@banquette/domain/service/callWaiter";
-import { amountDue } from "@banquette/domain/service/ledger";
+import { amountDue, balanceOf } from "@banquette/domain/service/ledger";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -91,7 +91,7 @@ export const TableTile = memo(function TableTile({
             label={money.short(spendCents)}
           />
         )}
-        {due < 0 && !isLive(booking) && <Tag tone="caution" label={t("checkout.owedBack")} />}
+        {balanceOf(booking) === "owedBack" && <Tag tone="caution" label={t("checkout.owedBack")} />}
         {(hasStaffNote || booking.request !== "") && (
           <Tag tone="info" icon="chatbox" label={t("recap.note")} />
         )}

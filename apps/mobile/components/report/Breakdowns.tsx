@@ -1,6 +1,6 @@
 import type { Booking } from "@banquette/domain/model/booking";
 import type { NightReport } from "@banquette/domain/report/nightReport";
-import { amountDue } from "@banquette/domain/service/ledger";
+import { amountDue, balanceOf } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useMinimumWords, useVenueTime } from "@/hooks/useFormat";
@@ -39,7 +39,7 @@ export function OpenBills({ report }: Props) {
       renderItem={(booking) => (
         <AmountRow
           label={nameOf(booking)}
-          detail={t(amountDue(booking) < 0 ? "checkout.owedBack" : "checkout.due")}
+          detail={t(`checkout.${balanceOf(booking)}`)}
           cents={amountDue(booking)}
           ink="caution"
         />

@@ -1,5 +1,5 @@
 import type { Booking } from "@banquette/domain/model/booking";
-import { amountDue, leftToMinimum } from "@banquette/domain/service/ledger";
+import { amountDue, balanceOf, leftToMinimum } from "@banquette/domain/service/ledger";
 import { useTranslation } from "react-i18next";
 import { useMoney } from "@/hooks/useFormat";
 import { AmountRow } from "../ui/AmountRow";
@@ -11,7 +11,7 @@ export function SpendCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const money = useMoney();
   const left = leftToMinimum(booking);
-  const due = amountDue(booking);
+  const balance = balanceOf(booking);
   const amounts = { left: money.short(left), minimum: money.short(booking.minSpendCents) };
 
   return (
@@ -29,9 +29,9 @@ export function SpendCard({ booking }: { booking: Booking }) {
         <>
           <AmountRow label={t("checkout.alreadyPaid")} cents={booking.paidCents} />
           <AmountRow
-            label={t(due < 0 ? "checkout.owedBack" : "checkout.due")}
-            cents={Math.abs(due)}
-            ink={due < 0 ? "caution" : "text"}
+            label={t(`checkout.${balance}`)}
+            cents={Math.abs(amountDue(booking))}
+            ink={balance === "owedBack" ? "caution" : "text"}
           />
         </>
       )}

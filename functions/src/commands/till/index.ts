@@ -3,6 +3,7 @@ import { compBillHandler } from "./compBill";
 import { keepDepositHandler } from "./keepDeposit";
 import { recordDepositHandler } from "./recordDeposit";
 import { recordRefundHandler } from "./recordRefund";
+import { reverseCompHandler } from "./reverseComp";
 import { reversePaymentHandler } from "./reversePayment";
 import { voidOrderHandler } from "./voidOrder";
 import { waiveShortfallHandler } from "./waiveShortfall";
@@ -13,6 +14,7 @@ export const tillHandlers = [
   keepDepositHandler,
   recordDepositHandler,
   recordRefundHandler,
+  reverseCompHandler,
   reversePaymentHandler,
   voidOrderHandler,
   waiveShortfallHandler,

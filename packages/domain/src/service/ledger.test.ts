@@ -9,6 +9,7 @@ import { compBill } from "../till/compBill";
 import { keepDeposit } from "../till/keepDeposit";
 import { recordDeposit } from "../till/recordDeposit";
 import { recordRefund } from "../till/recordRefund";
+import { reverseComp } from "../till/reverseComp";
 import { reversePayment } from "../till/reversePayment";
 import { voidOrder } from "../till/voidOrder";
 import { waiveShortfall } from "../till/waiveShortfall";
@@ -21,6 +22,7 @@ const DEFINITIONS = [
   recordPayment,
   voidOrder,
   compBill,
+  reverseComp,
   reversePayment,
   recordRefund,
   recordDeposit,
@@ -103,6 +105,7 @@ function play(steps, accepted) {
         placeOrder: ["sales", 2 * cents],
         voidOrder: ["voids", -order?.lines[0]?.priceCents],
         compBill: ["comps", -cents],
+        reverseComp: ["comps", cents],
         chargeShortfall: ["shortfalls", amountCents],
         keepDeposit: [
           "keptDeposits",
@@ -140,6 +143,7 @@ test("over any sequence of commands, a bill and its report add up to the cent", 
     expect(booking.spendCents).toBe(sumBy(orders, (order) => order.totalCents));
     expect(booking.paidCents).toBe(sumBy(payments, (payment) => payment.amountCents));
     expect(booking.spendCents).toBeGreaterThanOrEqual(0);
+    expect(books.comps).toBeLessThanOrEqual(0);
 
     const { charged, settled } = ledgerTotals({ bookings: [booking], orders, payments });
     expect(

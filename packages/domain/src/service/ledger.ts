@@ -1,6 +1,6 @@
 import { save, type Write } from "../commands/decision";
 import type { Envelope, RuleContext } from "../commands/define";
-import { bookingLinks, type Booking } from "../model/booking";
+import { bookingLinks, isLive, type Booking } from "../model/booking";
 import type { Order, OrderLine } from "../model/order";
 import type { Payment } from "../model/payment";
 import { UNREVISED } from "../model/revision";
@@ -18,6 +18,12 @@ export const linesTotal = (lines: Pick<OrderLine, "qty" | "priceCents">[]) =>
 /** Negative when the venue owes money back. */
 export const amountDue = (booking: Booking) => booking.spendCents - booking.paidCents;
 
+/** What to call that amount. A deposit is not owed back while the table can still spend it. */
+export function balanceOf(booking: Booking): "due" | "depositLeft" | "owedBack" {
+  if (amountDue(booking) >= 0) return "due";
+  return isLive(booking) && booking.paidCents <= booking.depositCents ? "depositLeft" : "owedBack";
+}
+
 export const leftToMinimum = ({ minSpendCents, spendCents, waivedCents }: Booking) =>
   Math.max(0, minSpendCents - waivedCents - spendCents);
 
@@ -30,11 +36,10 @@ export const isOpenOrder = (order: Order) =>
   order.status !== "served" && order.lines.some((line) => line.qty > line.voidedQty);
 
 /** What the order itself still asks for. A void or a comp asks for nothing. */
-export const chargeOf = (order: Order) =>
-  Math.max(
-    0,
-    order.lines.reduce((left, line) => left - line.voidedQty * line.priceCents, order.totalCents),
-  );
+export const chargeOf = ({ kind, lines, totalCents }: Order) =>
+  kind === "void" || kind === "comp"
+    ? 0
+    : lines.reduce((left, line) => left - line.voidedQty * line.priceCents, totalCents);
 
 /** Payments cover orders as they reached the server. Returns the orders whose `paid` changes. */
 function repaid({ booking, orders }: Bill) {

@@ -11,10 +11,12 @@ export const correctionFields = z.object({
   reason: text(LIMITS.orderNoteLength).min(1),
 });
 
+export type CorrectionOrigin = RuleContext & { command: Envelope & { reason: string } };
+
 export const explain = (
   { id: bookingId, venueId, eventId, tableLabel }: Booking,
   what: Pick<Correction, "kind" | "amountCents">,
-  { command, sender, now }: RuleContext & { command: Envelope & { reason: string } },
+  { command, sender, now }: CorrectionOrigin,
 ) =>
   save("corrections", {
     ...what,

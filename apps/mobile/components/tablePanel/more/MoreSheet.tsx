@@ -1,6 +1,7 @@
 import { isLive } from "@banquette/domain/model/booking";
 import { amountDue } from "@banquette/domain/service/ledger";
 import { keepableDeposit } from "@banquette/domain/till/keepDeposit";
+import { compedTotal } from "@banquette/domain/till/reverseComp";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOnline } from "@/hooks/useApp";
@@ -20,6 +21,7 @@ import { RefundSheet } from "./RefundSheet";
 import { ReleaseSheet } from "./ReleaseSheet";
 import { ReopenTableSheet } from "./ReopenTableSheet";
 import { ResizePartySheet } from "./ResizePartySheet";
+import { ReverseCompSheet } from "./ReverseCompSheet";
 import { ReversePaymentSheet } from "./ReversePaymentSheet";
 import { StaffNoteSheet } from "./StaffNoteSheet";
 import type { TableSheetProps } from "./tableSheet";
@@ -44,6 +46,12 @@ export function MoreSheet(props: TableSheetProps) {
     { name: "deposit", icon: "wallet", sheet: DepositSheet, offered: expected },
     { name: "void", icon: "remove-circle", sheet: VoidSheet, offered: orders.length > 0 },
     { name: "comp", icon: "gift", sheet: CompSheet, offered: manages && booking.spendCents > 0 },
+    {
+      name: "reverseComp",
+      icon: "arrow-undo-circle",
+      sheet: ReverseCompSheet,
+      offered: manages && compedTotal(orders) > 0,
+    },
     {
       name: "keepDeposit",
       icon: "lock-closed",

@@ -43,6 +43,11 @@ export const floor = {
       text: "The bill comes to {{amount}}. The guest sees what you comp as “On the house”.",
       confirm: "Comp",
     },
+    reverseComp: {
+      action: "Take back a comp",
+      text: "For a comp made by mistake. This amount goes back on the bill.",
+      confirm: "Take it back",
+    },
     keepDeposit: {
       action: "Keep the deposit",
       text: "The venue keeps it, and it is no longer owed back to the guest.",
@@ -113,6 +118,8 @@ export const floorRefusals = {
   guest_reseated: "This guest has booked another table since.",
   needs_manager: "The bar has started this, so only a manager can void it.",
   already_corrected: "Someone has already done this.",
-  more_than_bill: "That is more than is left on the bill.",
+  more_than_bill:
+    "That is more than is left on the bill. To void what was comped, a manager takes the comp back first.",
+  more_than_comped: "That is more than was comped on this bill.",
   more_than_owed: "That is more than is owed back. Void or comp something first.",
 };

@@ -31,6 +31,7 @@ export const service = {
     kind: {
       void: "Taken off the bill",
       comp: "On the house",
+      reversedComp: "Back on the bill",
       shortfall: "Up to the minimum spend",
       kept_deposit: "Deposit kept",
     },
@@ -89,6 +90,7 @@ export const service = {
     amount: "Amount",
     amountHint: "Lower it to take a part.",
     tip: "Tip (optional)",
+    plusTip: "Tip {{amount}}",
     received: "Cash received",
     exact: "Exact amount",
     split: "Split evenly",
@@ -97,8 +99,9 @@ export const service = {
     alreadyPaid: "Already paid",
     due: "Due",
     owedBack: "Owed back",
+    depositLeft: "Deposit left",
     insist:
-      "That is more than this phone’s copy of the bill. If they have ordered since, confirm again to record it.",
+      "That is more than this phone’s copy of the bill. If they have ordered since, record it anyway.",
     nothingDue: "Nothing is due on this bill.",
     change: "Change",
     short: "Short by",
@@ -107,6 +110,7 @@ export const service = {
       plain: "Confirm payment",
       card: "Confirm {{amount}} by card",
       cash: "Confirm {{amount}} in cash",
+      anyway: "Record {{amount}} anyway",
     },
   },
   shortfall: {

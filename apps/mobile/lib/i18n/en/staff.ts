@@ -84,7 +84,7 @@ export const staff = {
       unavailable: "An item had sold out, so check with the bar.",
       price_changed: "A price was out of date, so the menu’s price was charged.",
       shortfall_changed: "The table’s shortfall had changed, so it may have been charged too much.",
-      already_paid: "The bill had been paid meanwhile, so money is owed back to the guest.",
+      already_paid: "It was more than was due by then. The table’s bill shows what is owed back.",
     },
     setAside: "The server failed on this three times. It is still saved on this phone.",
     gotIt: "Got it",

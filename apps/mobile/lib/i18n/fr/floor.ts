@@ -49,6 +49,11 @@ export const floor: typeof en.floor = {
       text: "L’addition est de {{amount}}. Le client verra « Offert par la maison ».",
       confirm: "Offrir",
     },
+    reverseComp: {
+      action: "Annuler un offert",
+      text: "Pour un offert saisi par erreur. Ce montant revient sur l’addition.",
+      confirm: "Remettre sur l’addition",
+    },
     keepDeposit: {
       action: "Conserver l’acompte",
       text: "L’établissement le garde, et ne le doit plus au client.",
@@ -121,7 +126,9 @@ export const floorRefusals: typeof en.floorRefusals = {
   guest_reseated: "Ce client a réservé une autre table depuis.",
   needs_manager: "Le bar a lancé cette commande : seul un manager peut l’annuler.",
   already_corrected: "Quelqu’un l’a déjà fait.",
-  more_than_bill: "Ce montant dépasse ce qui reste sur l’addition.",
+  more_than_bill:
+    "Ce montant dépasse ce qui reste sur l’addition. Pour retirer un article offert, un manager annule d’abord l’offert.",
+  more_than_comped: "Ce montant dépasse ce qui a été offert sur cette addition.",
   more_than_owed:
     "Ce montant dépasse le trop-perçu. Saisissez d’abord une annulation ou un offert.",
 };

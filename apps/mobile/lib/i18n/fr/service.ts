@@ -34,6 +34,7 @@ export const service: typeof en.service = {
     kind: {
       void: "Retiré de l’addition",
       comp: "Offert par la maison",
+      reversedComp: "Remis sur l’addition",
       shortfall: "Complément au minimum",
       kept_deposit: "Acompte conservé",
     },
@@ -98,6 +99,7 @@ export const service: typeof en.service = {
     amount: "Montant",
     amountHint: "Réduisez-le pour encaisser une partie.",
     tip: "Pourboire (facultatif)",
+    plusTip: "Pourboire de {{amount}}",
     received: "Espèces reçues",
     exact: "Appoint",
     split: "Parts égales",
@@ -106,8 +108,9 @@ export const service: typeof en.service = {
     alreadyPaid: "Déjà payé",
     due: "À payer",
     owedBack: "Trop-perçu",
+    depositLeft: "Acompte restant",
     insist:
-      "C’est plus que l’addition connue de ce téléphone. Si la table a recommandé depuis, confirmez à nouveau.",
+      "C’est plus que l’addition connue de ce téléphone. Si la table a recommandé depuis, encaissez quand même.",
     nothingDue: "Il n’y a rien à payer sur cette addition.",
     change: "À rendre",
     short: "Il manque",
@@ -116,6 +119,7 @@ export const service: typeof en.service = {
       plain: "Valider le paiement",
       card: "Encaisser {{amount}} par CB",
       cash: "Encaisser {{amount}} en espèces",
+      anyway: "Encaisser {{amount}} quand même",
     },
   },
   shortfall: {

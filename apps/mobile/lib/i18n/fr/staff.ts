@@ -96,7 +96,8 @@ export const staff: typeof en.staff = {
       unavailable: "Un article était épuisé : voyez avec le bar.",
       price_changed: "Un prix n’était plus à jour : celui de la carte a été facturé.",
       shortfall_changed: "Le complément avait changé : la table a peut-être été trop facturée.",
-      already_paid: "L’addition avait été réglée entre-temps : il faut rembourser le client.",
+      already_paid:
+        "C’était plus que le reste à payer. L’addition de la table indique le trop-perçu.",
     },
     setAside: "Le traitement a échoué trois fois. L’action reste enregistrée sur ce téléphone.",
     gotIt: "Compris",
