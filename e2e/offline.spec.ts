@@ -215,8 +215,8 @@ test("cash beyond a stale bill is recorded, and a manager finds it if the waiter
   await phone.choose("All cash");
   await phone.fill({ Amount: "120" });
   await phone.tap("Confirm €120.00 in cash");
-  await expect(phone.text("confirm again to record it")).toBeVisible();
-  await phone.tap("Confirm €120.00 in cash");
+  await expect(phone.text("more than this phone’s copy of the bill")).toBeVisible();
+  await phone.tap("Record €120.00 anyway");
   await expect(phone.text("Payment pending sync")).toBeVisible();
   await phone.tap("Back");
   await phone.openTab("My shift");

@@ -14,7 +14,7 @@ const LONGEST_FIGURE = 7;
 export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
   const money = useMoney();
-  const { method, dueCents, owedCents, changeCents, request, confirm } = checkout;
+  const { method, dueCents, owedCents, changeCents, mayInsist, request, confirm } = checkout;
   const shortScreen = useShortScreen();
   const largeText = useLargeText();
   const isShort = changeCents !== null && changeCents < 0;
@@ -26,11 +26,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
     <>
       {/* The button names the amount too, and three rows of large text would hide the form. */}
       {!(largeText && changeCents !== null) && (
-        <AmountRow
-          total
-          label={t(dueCents < 0 ? "checkout.owedBack" : "checkout.due")}
-          cents={Math.abs(dueCents)}
-        />
+        <AmountRow total label={t(`checkout.${checkout.balance}`)} cents={Math.abs(dueCents)} />
       )}
       {changeCents !== null && (
         <Row role="status" aria-label={`${changeLabel}, ${change}`} justify="space-between" wrap>
@@ -47,10 +43,12 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
       <SubmitButton
         label={
           method && owedCents
-            ? t(`checkout.confirm.${method}`, { amount: money.exact(owedCents) })
+            ? t(`checkout.confirm.${mayInsist ? "anyway" : method}`, {
+                amount: money.exact(owedCents),
+              })
             : t("checkout.confirm.plain")
         }
-        request={checkout.mayInsist ? { ...request, error: t("checkout.insist") } : request}
+        request={mayInsist ? { ...request, error: t("checkout.insist") } : request}
         disabled={!method || isShort || !checkout.takesPayment}
         onPress={confirm}
       />

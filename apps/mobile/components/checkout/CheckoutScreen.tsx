@@ -9,6 +9,7 @@ import { AmountRow } from "../ui/AmountRow";
 import { BackHeader } from "../ui/BackHeader";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
+import { LeaveGuard } from "../ui/LeaveGuard";
 import { Screen } from "../ui/Screen";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
@@ -35,7 +36,7 @@ export function CheckoutScreen({ booking, orders }: Bill) {
       footer={<CheckoutFooter checkout={checkout} />}
     >
       <ScrollBody>
-        <ShortfallCard booking={booking} />
+        <ShortfallCard booking={booking} onAdded={checkout.includeShortfall} />
         {checkout.takesPayment ? (
           <PaymentForm checkout={checkout} />
         ) : (
@@ -54,12 +55,13 @@ export function CheckoutScreen({ booking, orders }: Bill) {
           <Card>
             <AmountRow label={t("service.spend")} cents={booking.spendCents} />
             <AmountRow label={t("checkout.alreadyPaid")} cents={booking.paidCents} />
-            {payments.map(({ id, ...payment }) => (
-              <AmountRow key={id} ink="secondary" {...payment} />
+            {payments.map(({ id, label, detail, cents }) => (
+              <AmountRow key={id} ink="secondary" label={label} detail={detail} cents={cents} />
             ))}
           </Card>
         </Section>
       </ScrollBody>
+      <LeaveGuard dirty={checkout.isUnderWay} />
     </Screen>
   );
 }

@@ -18,7 +18,13 @@ import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** Comes before the payment, so that nobody charges a card twice for one last bill. */
-export function ShortfallCard({ booking }: { booking: Booking }) {
+export function ShortfallCard({
+  booking,
+  onAdded,
+}: {
+  booking: Booking;
+  onAdded: (cents: number) => void;
+}) {
   const { t } = useTranslation();
   const { caution } = useTheme();
   const manages = useIsManager();
@@ -31,9 +37,9 @@ export function ShortfallCard({ booking }: { booking: Booking }) {
   const bookingId = booking.id;
   if (amountCents === 0 || !isLive(booking)) return null;
 
-  function add() {
+  async function add() {
     close();
-    return charge.send({ bookingId, amountCents });
+    if ((await charge.send({ bookingId, amountCents }))?.ok) onAdded(amountCents);
   }
 
   return (

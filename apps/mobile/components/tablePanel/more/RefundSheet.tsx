@@ -1,8 +1,10 @@
 import type { PaymentMethod } from "@banquette/domain/model/payment";
 import { amountDue } from "@banquette/domain/service/ledger";
 import { recordRefund } from "@banquette/domain/till/recordRefund";
+import { uniq } from "es-toolkit/array/uniq";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useBillPayments } from "@/hooks/useBillPayments";
 import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
 import { useNight } from "@/hooks/useStaff";
@@ -13,7 +15,10 @@ import type { TableSheetProps } from "./tableSheet";
 export function RefundSheet({ booking, onClose }: TableSheetProps) {
   const { t } = useTranslation();
   const request = useCommand(recordRefund, onClose);
-  const [method, setMethod] = useState<PaymentMethod>("card");
+  const { data: payments = [] } = useBillPayments(booking);
+  const [paidBy = null, alsoPaidBy] = uniq(payments.map((payment) => payment.method));
+  const [chosen, setChosen] = useState<PaymentMethod>();
+  const method = chosen ?? (alsoPaidBy ? null : paidBy);
   const doorsOpenAt = useNight((night) => night.event?.startsAt ?? 0);
   const isBeforeDoors = useNow() < doorsOpenAt;
   return (
@@ -23,10 +28,11 @@ export function RefundSheet({ booking, onClose }: TableSheetProps) {
       confirmLabel={t("table.refund.confirm")}
       suggestedCents={-amountDue(booking)}
       request={request}
-      onConfirm={(refund) => request.send({ ...refund, method, bookingId: booking.id })}
+      disabled={!method}
+      onConfirm={(refund) => method && request.send({ ...refund, method, bookingId: booking.id })}
       onClose={onClose}
     >
-      <MethodTiles value={method} onChange={setMethod} />
+      <MethodTiles value={method} onChange={setChosen} />
     </AmountSheet>
   );
 }

@@ -1,0 +1,63 @@
+import { lineOf } from "../tests/support/club";
+import { WaiterPhone } from "./devices/WaiterPhone";
+import { expect, newClub, test } from "./fixtures";
+
+/** A manager in the panel of a table with a €500 minimum and one €120 bottle. */
+async function atVipTable(device) {
+  const club = await newClub();
+  const { guest, booking } = await club.seat({ tableId: club.tables.V1.id });
+  await guest.does("placeOrder", { bookingId: booking.id, lines: [lineOf(club.menu.champagne)] });
+  const phone = await device(WaiterPhone);
+  await phone.clockIn(await club.staff("manager"));
+  await phone.openTable("V1");
+  return { club, phone };
+}
+
+test("Checkout's amount takes in a shortfall, shows a tip, and asks before dropping a split", async ({
+  device,
+}) => {
+  const { phone } = await atVipTable(device);
+  await phone.tap("Checkout");
+  await phone.choose("All card");
+  await phone.tap("Add shortfall");
+  await phone.submit("Add €380.00");
+  await expect(phone.button("Confirm €500.00 by card")).toBeVisible();
+
+  for (let people = 2; people <= 4; people++) await phone.tap("Split evenly: one more");
+  await phone.pay("Card", { "Tip (optional)": "10" });
+  await expect(phone.amount("Payment · Card")).toContainText("Tip €10.00");
+  await phone.tap("Back");
+  await phone.submit("Keep editing");
+  await expect(phone.text("3 × €125.00")).toBeVisible();
+  await phone.inspect("checkout-split");
+
+  for (const method of ["Card", "Card", "All card"]) await phone.pay(method);
+  await expect(phone.button("Add order")).toBeVisible();
+});
+
+test("a mistyped comp is taken back, and the rest is refunded the way it was paid", async ({
+  device,
+}) => {
+  const { club, phone } = await atVipTable(device);
+  await phone.tap("Checkout");
+  await phone.pay("All cash");
+  await phone.more("Comp part of the bill");
+  await phone.submit("Comp", { Amount: "100", Reason: "Corked" });
+  await expect(phone.amount("Owed back")).toContainText("€100.00");
+
+  await phone.more("Take back a comp");
+  await phone.inspect("reverse-comp");
+  await phone.submit("Take it back", { Amount: "90", Reason: "Meant 10" });
+  await expect(phone.page.getByRole("article")).toContainText([
+    "Champagne",
+    "On the house-€100.00",
+    "Back on the bill€90.00",
+  ]);
+  await phone.inspect("table-panel-comps");
+  await phone.more("Record a refund");
+  await phone.submit("Record refund", { Reason: "Corked" });
+
+  expect(await club.all("payments")).toContainEqual(
+    expect.objectContaining({ kind: "refund", method: "cash", amountCents: -1_000 }),
+  );
+});
