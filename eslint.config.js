@@ -85,6 +85,11 @@ export default defineConfig(
           selector: "ImportDeclaration[source.value=/^es-toolkit(.[a-z]+)?$/]",
           message: "Metro bundles a whole module: import es-toolkit/array/uniq and the like.",
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal",
+          message: "On a phone, even a space must be inside a Text.",
+        },
       ],
       "no-restricted-globals": [
         "error",

@@ -21,7 +21,6 @@ export function Stepper({ label, value, min, max, folded, onChange }: Props) {
     <Row gap="xs" {...(!folded && { role: "group", "aria-label": label })}>
       {!folded && (
         <>
-          {" "}
           <IconButton
             icon="remove"
             label={t("common.fewer", { label })}
