@@ -14,7 +14,8 @@ let last = { control: "", x: 0, y: 0, at: -Infinity };
 export function acceptTap(control: string, press: Press = {}) {
   const { pageX: x = 0, pageY: y = 0, timestamp: at = press.timeStamp ?? 0 } = press;
   const isNear = x > 0 && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.reach;
-  const isSecond = countsClicks ? press.detail === 2 : isNear && at - last.at < DOUBLE_TAP.within;
+  const isCounted = countsClicks && (press.detail === 1 || press.detail === 2);
+  const isSecond = isCounted ? press.detail === 2 : isNear && at - last.at < DOUBLE_TAP.within;
   if (isSecond && control !== last.control) return false;
   last = { control, x, y, at };
   return true;

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from "react";
+import { useId, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGlide } from "@/hooks/useMotion";
 import { black, colors, PINNED_TEXT_SCALE, radii, sizes, space, white } from "@/lib/design/tokens";
+import { acceptTap } from "@/lib/doubleTap";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -19,6 +20,7 @@ export interface SheetProps {
 
 export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
+  const backdropId = useId();
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > sizes.column + space.huge;
   const translateY = useGlide(0, { from: space.huge });
@@ -32,7 +34,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         aria-hidden
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={({ nativeEvent }) => acceptTap(backdropId, nativeEvent) && onClose?.()}
       />
       <Animated.View
         style={[
