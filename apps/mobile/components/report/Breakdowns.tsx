@@ -39,7 +39,7 @@ export function OpenBills({ report }: Props) {
       renderItem={(booking) => (
         <AmountRow
           label={nameOf(booking)}
-          detail={t(`checkout.${balanceOf(booking)}`)}
+          detail={t(`checkout.${balanceOf(booking, report)}`)}
           cents={amountDue(booking)}
           ink="caution"
         />

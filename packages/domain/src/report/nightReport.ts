@@ -74,6 +74,7 @@ export function nightReport(records: NightRecords, now: number) {
 
   return {
     event,
+    ended: hasEnded(event, now),
     provisional: records.shifts.some((shift) => shift.endedAt === null),
     entered,
     // The door stops expecting a released no-show, but they had booked.
@@ -89,7 +90,11 @@ export function nightReport(records: NightRecords, now: number) {
       )
       .sort((a, b) => b.spendCents - a.spendCents),
     openBills: bookings.filter((booking) => amountDue(booking) !== 0),
-    corrections: sortBy(records.corrections, ["createdAt"]),
+    corrections: sortBy(records.corrections, ["createdAt"]).map((correction) =>
+      correction.kind === "comp" && correction.amountCents < 0
+        ? { ...correction, kind: "reversedComp" as const, amountCents: -correction.amountCents }
+        : correction,
+    ),
     conflicts: sortBy(records.conflicts, ["createdAt"]),
     drawers: drawers(records).sort((a, b) => a.nickname.localeCompare(b.nickname)),
   };

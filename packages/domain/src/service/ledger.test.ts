@@ -13,7 +13,7 @@ import { reverseComp } from "../till/reverseComp";
 import { reversePayment } from "../till/reversePayment";
 import { voidOrder } from "../till/voidOrder";
 import { waiveShortfall } from "../till/waiveShortfall";
-import { amountDue, chargeOf, leftToMinimum } from "./ledger";
+import { amountDue, balanceOf, chargeOf, leftToMinimum } from "./ledger";
 import { placeOrder } from "./placeOrder";
 import { recordPayment } from "./recordPayment";
 
@@ -159,4 +159,13 @@ test("over any sequence of commands, a bill and its report add up to the cent", 
   });
   fc.assert(addsUp, { seed: 2027, numRuns: 500 });
   expect(accepted.size).toBe(DEFINITIONS.length);
+});
+
+test("a deposit is owed back only once it cannot be spent, and an overpayment at once", () => {
+  const booking = aBooking({ depositCents: 5_000, paidCents: 5_000, spendCents: 2_000 });
+  expect(balanceOf(booking)).toBe("depositLeft");
+  expect(balanceOf(booking, { ended: true })).toBe("owedBack");
+  expect(balanceOf({ ...booking, status: "cancelled" })).toBe("owedBack");
+  expect(balanceOf({ ...booking, paidCents: 7_000 })).toBe("owedBack");
+  expect(balanceOf({ ...booking, spendCents: 5_000 })).toBe("due");
 });

@@ -19,9 +19,13 @@ export const linesTotal = (lines: Pick<OrderLine, "qty" | "priceCents">[]) =>
 export const amountDue = (booking: Booking) => booking.spendCents - booking.paidCents;
 
 /** What to call that amount. A deposit is not owed back while the table can still spend it. */
-export function balanceOf(booking: Booking): "due" | "depositLeft" | "owedBack" {
+export function balanceOf(
+  booking: Booking,
+  night = { ended: false },
+): "due" | "depositLeft" | "owedBack" {
   if (amountDue(booking) >= 0) return "due";
-  return isLive(booking) && booking.paidCents <= booking.depositCents ? "depositLeft" : "owedBack";
+  const canSpend = isLive(booking) && !night.ended;
+  return canSpend && booking.paidCents <= booking.depositCents ? "depositLeft" : "owedBack";
 }
 
 export const leftToMinimum = ({ minSpendCents, spendCents, waivedCents }: Booking) =>

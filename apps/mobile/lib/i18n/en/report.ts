@@ -57,6 +57,7 @@ export const report = {
     correction: {
       void: "Void",
       comp: "Comp",
+      reversedComp: "Comp taken back",
       reversal: "Payment reversed",
       refund: "Refund",
       waiver: "Shortfall waived",

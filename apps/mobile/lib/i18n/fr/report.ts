@@ -60,6 +60,7 @@ export const report: typeof en.report = {
     correction: {
       void: "Annulation",
       comp: "Offert",
+      reversedComp: "Offert annulé",
       reversal: "Paiement annulé",
       refund: "Remboursement",
       waiver: "Complément offert",
