@@ -21,6 +21,9 @@ test("Checkout's amount takes in a shortfall, shows a tip, and asks before dropp
   await phone.choose("All card");
   await phone.tap("Add shortfall");
   await phone.submit("Add €380.00");
+  await expect(phone.amount("Due")).toContainText("€500.00");
+  await expect(phone.button("Confirm payment")).toBeDisabled();
+  await phone.choose("All card");
   await expect(phone.button("Confirm €500.00 by card")).toBeVisible();
 
   for (let people = 2; people <= 4; people++) await phone.tap("Split evenly: one more");
@@ -60,4 +63,7 @@ test("a mistyped comp is taken back, and the rest is refunded the way it was pai
   expect(await club.all("payments")).toContainEqual(
     expect.objectContaining({ kind: "refund", method: "cash", amountCents: -1_000 }),
   );
+  await phone.tap("Back");
+  await phone.openTab("Report");
+  await expect(phone.amount("Comp taken back · V1")).toContainText("Meant 10€90.00");
 });

@@ -41,8 +41,8 @@ export function useCheckout(booking: Booking) {
   const hasOwnAmount = !!typed.amountCents && typed.amountCents !== filledIn;
 
   // Filled in at the tap and then left alone: an order arriving later is not on the card slip.
-  function fillShareOf(payers: number, billCents = dueCents) {
-    const share = money.typed(splitEvenly(Math.max(0, billCents), payers)[0] ?? 0);
+  function fillShareOf(payers: number) {
+    const share = money.typed(splitEvenly(Math.max(0, dueCents), payers)[0] ?? 0);
     setFilledIn(share);
     setValue("amountCents", share, { shouldValidate: true });
   }
@@ -94,6 +94,7 @@ export function useCheckout(booking: Booking) {
     takesPayment,
     isUnderWay:
       takesPayment &&
+      !request.sending &&
       !leaving &&
       (people > 1 || hasOwnAmount || !!typed.tipCents || !!typed.receivedCents),
     /** The amount and the tip together, once both can be read. */
@@ -110,8 +111,9 @@ export function useCheckout(booking: Booking) {
       setPeople(payers);
       fillShareOf(payers);
     },
-    includeShortfall(cents: number) {
-      if (!hasOwnAmount) fillShareOf(people, dueCents + cents);
+    /** Choosing the method again fills in the bill as it then stands. */
+    dropFilledAmount() {
+      if (!hasOwnAmount) setMethod(null);
     },
     receive: (cents: number) =>
       setValue("receivedCents", money.typed(cents), { shouldValidate: true }),

@@ -36,7 +36,7 @@ export function CheckoutScreen({ booking, orders }: Bill) {
       footer={<CheckoutFooter checkout={checkout} />}
     >
       <ScrollBody>
-        <ShortfallCard booking={booking} onAdded={checkout.includeShortfall} />
+        <ShortfallCard booking={booking} onAdd={checkout.dropFilledAmount} />
         {checkout.takesPayment ? (
           <PaymentForm checkout={checkout} />
         ) : (

@@ -18,13 +18,7 @@ import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** Comes before the payment, so that nobody charges a card twice for one last bill. */
-export function ShortfallCard({
-  booking,
-  onAdded,
-}: {
-  booking: Booking;
-  onAdded: (cents: number) => void;
-}) {
+export function ShortfallCard({ booking, onAdd }: { booking: Booking; onAdd: () => void }) {
   const { t } = useTranslation();
   const { caution } = useTheme();
   const manages = useIsManager();
@@ -37,9 +31,10 @@ export function ShortfallCard({
   const bookingId = booking.id;
   if (amountCents === 0 || !isLive(booking)) return null;
 
-  async function add() {
+  function add() {
     close();
-    if ((await charge.send({ bookingId, amountCents }))?.ok) onAdded(amountCents);
+    onAdd();
+    return charge.send({ bookingId, amountCents });
   }
 
   return (
