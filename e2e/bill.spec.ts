@@ -13,7 +13,7 @@ async function atVipTable(device) {
   return { club, phone };
 }
 
-test("Checkout's amount takes in a shortfall, shows a tip, and asks before dropping a split", async ({
+test("Checkout starts over after a shortfall, shows a tip, and asks before dropping a split", async ({
   device,
 }) => {
   const { phone } = await atVipTable(device);

@@ -1,5 +1,6 @@
 import { GuestPhone } from "./devices/GuestPhone";
 import { StaffPhone } from "./devices/StaffPhone";
+import { WaiterPhone } from "./devices/WaiterPhone";
 import { expect, newClub, test } from "./fixtures";
 
 async function tabTo(control) {
@@ -71,9 +72,9 @@ test("the focus follows when one sheet takes another's place, and when it gives 
 }) => {
   const club = await newClub();
   await club.seat();
-  const waiter = await device(StaffPhone);
+  const waiter = await device(WaiterPhone);
   await waiter.clockIn(await club.staff("waiter"));
-  await waiter.tap(/^T1 /);
+  await waiter.openTable("T1");
 
   await press("Enter", waiter.button("More"));
   await press("Enter", waiter.button("Add a staff note"));

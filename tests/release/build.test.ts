@@ -6,6 +6,7 @@ import path from "node:path";
 import { LOOPBACK } from "@banquette/dev/addresses";
 import { NO_CLOUD } from "@banquette/dev/stack/emulated";
 import { chromium } from "@playwright/test";
+import { memoize } from "es-toolkit";
 import { execa } from "execa";
 import sirv from "sirv";
 import { expect, onTestFinished, test } from "vitest";
@@ -53,14 +54,14 @@ test("the web export, unconfigured, says what is missing", async () => {
   );
 });
 
-async function nativeConfig() {
+const nativeConfig = memoize(async () => {
   const { stdout } = await execa("expo", ["config", "--type=introspect", "--json"], {
     cwd: "apps/mobile",
     preferLocal: true,
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   return JSON.parse(stdout)._internal.modResults;
-}
+});
 
 test("the iPhone app has a scene, without which a build from Xcode 27 cannot launch", async () => {
   const { ios } = await nativeConfig();
