@@ -51,11 +51,18 @@ test("a mistyped comp is taken back, and the rest is refunded the way it was pai
   await phone.more("Take back a comp");
   await phone.inspect("reverse-comp");
   await phone.submit("Take it back", { Amount: "90", Reason: "Meant 10" });
-  await expect(phone.page.getByRole("article")).toContainText([
-    "Champagne",
-    "On the house-€100.00",
-    "Back on the bill€90.00",
-  ]);
+  // The list places its rows itself, so the page's order is not the screen's.
+  const fromTheTop = (cards) =>
+    cards
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map((card) => card.textContent);
+  await expect
+    .poll(() => phone.page.getByRole("article").evaluateAll(fromTheTop))
+    .toEqual(
+      ["Back on the bill€90.00", "On the house-€100.00", "Champagne"].map((text) =>
+        expect.stringContaining(text),
+      ),
+    );
   await phone.inspect("table-panel-comps");
   await phone.more("Record a refund");
   await phone.submit("Record refund", { Reason: "Corked" });
